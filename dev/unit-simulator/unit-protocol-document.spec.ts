@@ -27,7 +27,7 @@ describe('docs/unit-protocol.md', () => {
   });
 
   it.each([...UNIT_EVENT_TYPES, ...Object.values(UNIT_CLOSE_CODES)])('has a table row for %s', (name) => {
-    expect(documentText).toMatch(new RegExp(`^\\| \`?${name}\`? \\|`, 'm'));
+    expect(documentText).toMatch(new RegExp(`^\\| \`?${name}\`? +\\|`, 'm'));
   });
 
   it('gives the hashes of the empty list and of the example list', () => {
