@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import type { Command, DoorEvent, OwnMembership, UnitSummary, User } from '@foyerkey/protocol';
+
+export const USER_ID = '00000000-0000-4000-8000-000000000001';
+export const UNIT_ID = '00000000-0000-4000-8000-000000000002';
+
+function getTimestamp(): string {
+  return new Date().toISOString();
+}
+
+export function createUser(overrides: Partial<User> = {}): User {
+  return {
+    id: USER_ID,
+    email: 'ada@example.com',
+    displayName: 'Ada Novak',
+    pushToken: null,
+    alertsEnabled: true,
+    createdAt: getTimestamp(),
+    ...overrides,
+  };
+}
+
+type MembershipOverrides = Partial<Omit<OwnMembership, 'unit'>> & { unit?: Partial<OwnMembership['unit']> };
+
+/** An approved resident of "Front door" unless overridden. */
+export function createMembership({
+  unit,
+  unitId = UNIT_ID,
+  status = 'approved',
+  ...overrides
+}: MembershipOverrides = {}): OwnMembership {
+  const state = status === 'approved' ? ({ online: true, doorState: 'closed' } as const) : {};
+  return {
+    id: randomUUID(),
+    unitId,
+    userId: USER_ID,
+    role: 'resident',
+    status,
+    apartmentNumber: '12B',
+    verificationCode: '482913',
+    requestedAt: getTimestamp(),
+    decidedAt: null,
+    decidedBy: null,
+    unit: { id: unitId, label: 'Front door', ...state, ...unit },
+    ...overrides,
+  };
+}
+
+export function createSummary(overrides: Partial<UnitSummary> = {}): UnitSummary {
+  return {
+    approvedMemberCount: 2,
+    ownTagCount: 0,
+    pendingRequestCount: 0,
+    reviewTagCount: 0,
+    lastEvent: null,
+    unacknowledgedAlert: null,
+    ...overrides,
+  };
+}
+
+export function createEvent(overrides: Partial<DoorEvent> = {}): DoorEvent {
+  return {
+    id: randomUUID(),
+    unitId: UNIT_ID,
+    type: 'remote_open',
+    actorUserId: null,
+    actorName: null,
+    subjectName: null,
+    tagId: null,
+    tagLabel: null,
+    maskedUid: null,
+    occurredAt: getTimestamp(),
+    acknowledgedAt: null,
+    acknowledgedByName: null,
+    meta: {},
+    ...overrides,
+  };
+}
+
+export function createCommand(overrides: Partial<Command> = {}): Command {
+  return {
+    id: randomUUID(),
+    unitId: UNIT_ID,
+    kind: 'open',
+    requestedBy: USER_ID,
+    status: 'done',
+    createdAt: getTimestamp(),
+    expiresAt: getTimestamp(),
+    completedAt: null,
+    error: null,
+    maskedUid: null,
+    tagId: null,
+    ...overrides,
+  };
+}

@@ -1,0 +1,22 @@
+function createProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/../dev/mobile'],
+    transform: {
+      ...transform,
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+    },
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.+)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/../dev/mobile/testing/set-up-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/../dev/mobile/testing/set-up-tests.ts'],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), maxWorkers: 2, testTimeout: 120_000 };

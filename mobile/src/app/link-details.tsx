@@ -1,0 +1,1 @@
+export { LinkDetailsScreen as default } from '../features/linking/link-details-screen';

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useIsOnline } from '../../api/connectivity';
+import { Screen } from '../../components/screen';
+import { SPACING } from '../../theme';
+import { HomeAlertCards } from '../alerts/home-alert-cards';
+import type { MembershipProps } from '../units/unit-scope';
+import { UnitSelector } from '../units/unit-selector';
+import { useMe } from '../units/use-me';
+import { AdminCards } from './admin-cards';
+import { DoorStatus } from './door-status';
+import { OpenButton } from './open-button';
+import { UnitStatusLine } from './unit-status-line';
+
+export function HomeScreen({ membership }: MembershipProps): ReactNode {
+  const { unit, role } = membership;
+  const { isError } = useMe();
+  // While polling fails, the last known state would pass for the current one.
+  const isStateCurrent = useIsOnline() && !isError;
+  const connection = unit.online ? 'online' : 'offline';
+  const header = (
+    <UnitSelector membership={membership}>
+      <UnitStatusLine connection={isStateCurrent ? connection : 'unknown'} membershipRole={role} />
+    </UnitSelector>
+  );
+  return (
+    <Screen header={header} isScrollable={false}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <HomeAlertCards membership={membership} />
+        {role === 'admin' && <AdminCards membership={membership} />}
+        <DoorStatus unitId={unit.id} doorState={(isStateCurrent && unit.doorState) || 'unknown'} />
+      </ScrollView>
+      <OpenButton membership={membership} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.small, paddingHorizontal: SPACING.medium, paddingVertical: SPACING.small },
+});

@@ -1,0 +1,26 @@
+import { focusManager } from '@tanstack/react-query';
+import { Camera } from 'expo-camera';
+import { useEffect, useState } from 'react';
+import { prepareQrDecoder } from './prepare-qr-decoder';
+
+export type CameraAccess = 'checking' | 'granted' | 'denied' | 'unavailable';
+
+/** Asks for the camera once, and checks again whenever the user returns, as they do from the system's settings. */
+export function useCameraAccess(): CameraAccess {
+  const [access, setAccess] = useState<CameraAccess>('checking');
+
+  useEffect(() => {
+    function applyPermission(permission: Promise<{ granted: boolean }>): void {
+      Promise.all([permission, prepareQrDecoder()]).then(
+        ([{ granted }]) => setAccess(granted ? 'granted' : 'denied'),
+        () => setAccess('unavailable'),
+      );
+    }
+    applyPermission(Camera.requestCameraPermissionsAsync());
+    return focusManager.subscribe((isFocused) => {
+      if (isFocused) applyPermission(Camera.getCameraPermissionsAsync());
+    });
+  }, []);
+
+  return access;
+}

@@ -1,0 +1,39 @@
+import { renameUnitRequestSchema, routes } from '@foyerkey/protocol';
+import type { ReactNode } from 'react';
+import { callRoute } from '../../api/client';
+import { refreshResource } from '../../api/query-client';
+import { useApiForm } from '../../api/use-api-form';
+import { Button } from '../../components/button';
+import { FormField } from '../../components/form-field';
+import { FormScreen } from '../../components/form-screen';
+import { goBack } from '../../components/header';
+import { showToast } from '../../components/toast-store';
+import type { MembershipProps } from '../units/unit-scope';
+
+export function RenameUnitScreen({ membership: { unit } }: MembershipProps): ReactNode {
+  const { form, submitForm, submitButtonProps, hasUnsavedInput } = useApiForm({
+    schema: renameUnitRequestSchema,
+    defaultValues: { label: unit.label },
+    mutationFn: (body) => callRoute(routes.renameUnit, { params: { unitId: unit.id }, body }),
+    onSuccess: async () => {
+      await refreshResource(unit.id, 'me');
+      showToast({ tone: 'success', message: 'Unit renamed.' });
+      goBack();
+    },
+  });
+
+  return (
+    <FormScreen title="Rename unit" hasUnsavedInput={hasUnsavedInput}>
+      <FormField
+        form={form}
+        name="label"
+        label="Unit name"
+        hint="Every member sees this name."
+        autoComplete="off"
+        autoFocus
+        onSubmitEditing={submitForm}
+      />
+      <Button label="Save" {...submitButtonProps} />
+    </FormScreen>
+  );
+}
