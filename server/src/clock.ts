@@ -17,6 +17,12 @@ export const systemClock: Clock = {
   },
 };
 
-export function getCurrentDate(clock: Clock): Date {
-  return new Date(clock.getTimeMs());
+/** Returns the wall time plus `offsetMs` in ISO 8601, the form that times have in the API and in database rows. */
+export function getTimestamp(clock: Clock, offsetMs = 0): string {
+  return new Date(clock.getTimeMs() + offsetMs).toISOString();
+}
+
+/** Returns the time until `timestamp`, negative once it has passed. */
+export function getRemainingMs(clock: Clock, timestamp: string): number {
+  return Date.parse(timestamp) - clock.getTimeMs();
 }
