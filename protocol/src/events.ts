@@ -15,7 +15,7 @@ export const EVENT_TYPES = [
   'member_removed',
 ] as const;
 
-/** The admin receives all of these. */
+/** Most urgent first. The admin receives all of them. */
 export const ALERT_TYPES = ['unauthorised_entry', 'door_open_timeout', 'unit_offline'] as const;
 /** The alerts that residents receive too. */
 export const RESIDENT_ALERT_TYPES = ['unauthorised_entry'] as const;

@@ -1,5 +1,6 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { ErrorCode } from './errors';
+import { idSchema } from './fields';
 
 export interface RouteDefinition {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -38,8 +39,8 @@ export type RouteRequest<Route extends RouteDefinition> = ([PathParameterName<Ro
 
 const PATH_PARAMETER_PATTERN = /:(\w+)/g;
 
-export function listPathParameters(path: string): string[] {
-  return (path.match(PATH_PARAMETER_PATTERN) ?? []).map((segment) => segment.slice(1));
+export function createParamsSchema({ path }: RouteDefinition): z.ZodObject {
+  return z.object(Object.fromEntries([...path.matchAll(PATH_PARAMETER_PATTERN)].map(([, name]) => [name, idSchema])));
 }
 
 export function formatRoutePath(path: string, params: Record<string, string> = {}): string {

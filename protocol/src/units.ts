@@ -31,7 +31,7 @@ export const unitSummarySchema = z
     /** Tags with `needsReview`; 0 for a resident. */
     reviewTagCount: z.int(),
     lastEvent: eventSchema.nullable(),
-    /** The newest alert that nobody has acknowledged, among the types that go to the caller's role. */
+    /** Of the alerts for the caller's role that nobody has acknowledged, the newest of the most urgent type. */
     unacknowledgedAlert: eventSchema.nullable(),
   })
   .meta({ id: 'UnitSummary' });

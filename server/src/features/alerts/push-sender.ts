@@ -1,5 +1,7 @@
 import type { PushData, PushPlatform } from '@foyerkey/protocol';
 
+export const PUSH_SEND_TIMEOUT_MS = 10_000;
+
 export interface PushPayload {
   platform: PushPlatform;
   title: string;
