@@ -25,6 +25,11 @@ export function createErrorResponse(code: ErrorCode, details: object = {}): Fake
   return new FakeResponse(HTTP_STATUS_BY_ERROR_CODE[code], { error: { code, message: code, ...details } });
 }
 
+/** A handler that never answers. */
+export function waitForever(): Promise<never> {
+  return new Promise(() => undefined);
+}
+
 /** A body, a `FakeResponse`, or a function that returns either. A function that throws is a network failure. */
 type FakeHandler = ((request: FakeRequest) => unknown) | object | undefined;
 

@@ -3,8 +3,11 @@ import { startSession } from '@foyerkey/mobile/src/api/session-store';
 import type { Me } from '@foyerkey/mobile/src/features/units/use-me';
 import { ServicesContext } from '@foyerkey/mobile/src/services';
 import type { ServerToAppFrame, UnitSummary } from '@foyerkey/protocol';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
+import { AppState, type AppStateStatus } from 'react-native';
 import { FakePushService } from '../fake-push-service';
 import { fakeApi } from './fake-api';
 import { FakeWebSocket } from './fake-web-socket';
@@ -34,7 +37,7 @@ export async function advanceTime(durationMs = 0): Promise<void> {
 
 /** Renders the whole app on `fakeApi`, signed in as an approved resident unless overridden. */
 export async function renderApp({
-  url = '/',
+  url,
   isSignedIn = true,
   pushService = new FakePushService(),
   ...overrides
@@ -51,10 +54,13 @@ export async function renderApp({
   if (isSignedIn) startSession({ sessionToken: SESSION_TOKEN, user: state.user });
   const services = { pushService };
   renderRouter(ROUTE_DIRECTORY, {
-    initialUrl: url,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await advanceTime();
+  if (url) {
+    act(() => router.navigate(url));
+    await advanceTime();
+  }
   return state;
 }
 
@@ -73,4 +79,18 @@ export async function fillFields(textsByLabel: Record<string, string>): Promise<
 export async function deliverFrame(frame: ServerToAppFrame): Promise<void> {
   act(() => FakeWebSocket.instances.at(-1)?.deliverFrame(frame));
   await advanceTime();
+}
+
+export async function changeAppState(appState: AppStateStatus): Promise<void> {
+  act(() => {
+    for (const [eventName, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+      if (eventName === 'change') listener(appState);
+    }
+  });
+  await advanceTime();
+}
+
+/** Returns everything in AsyncStorage as one text. */
+export async function readStorage(): Promise<string> {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }

@@ -1,8 +1,9 @@
+import { parseJson } from '@foyerkey/protocol';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { noop } from '@tanstack/react-query';
 import {
   type PersistedClient,
+  type Persister,
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
@@ -10,6 +11,7 @@ import { z } from 'zod';
 import { queryClient } from './query-client';
 import { getSession } from './session-store';
 
+const STORAGE_KEY = 'foyerkey.cache';
 /** Increase when the shape of a persisted response changes. */
 const CACHE_VERSION = 1;
 const MAX_PERSISTED_PAGE_COUNT = 4;
@@ -19,7 +21,8 @@ export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Nu
 
 const infiniteDataSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
 
-function limitPages(data: unknown): unknown {
+/** Cuts an infinite query's data to the pages that are persisted, and returns any other data unchanged. */
+export function limitPages(data: unknown): unknown {
   const infiniteData = infiniteDataSchema.safeParse(data).data;
   if (!infiniteData) return data;
   return {
@@ -44,13 +47,12 @@ function serializeClient(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-// Not throttled: data must leave the disk at the moment of sign-out or removal.
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: 'foyerkey.cache',
-  throttleTime: 0,
-  serialize: serializeClient,
-});
+// Not throttled, since data must leave the disk at the moment of sign-out or removal.
+const persister: Persister = {
+  persistClient: (client) => AsyncStorage.setItem(STORAGE_KEY, serializeClient(client)).catch(noop),
+  restoreClient: async () => parseJson((await AsyncStorage.getItem(STORAGE_KEY)) ?? '') as PersistedClient | undefined,
+  removeClient: () => AsyncStorage.removeItem(STORAGE_KEY),
+};
 
 /** A stored cache is discarded when its buster differs, so no user is shown another's data. */
 function getCacheBuster(): string {

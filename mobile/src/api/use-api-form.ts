@@ -1,5 +1,7 @@
+import { useRef } from 'react';
 import type { DefaultValues, FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
+import type { FormStatus } from '../components/form-screen';
 import { useZodForm } from '../components/use-zod-form';
 import type { ApiErrorCode } from './api-error';
 import { type ApiMutationOptions, useApiMutation } from './use-api-mutation';
@@ -16,7 +18,8 @@ interface ApiForm<Input extends FieldValues, Output> {
   submitForm: () => void;
   /** Spread into the submit `Button`. */
   submitButtonProps: { isLoading: boolean; isDisabled: boolean; onPress: () => void };
-  hasUnsavedInput: boolean;
+  /** Pass to `FormScreen`. */
+  formStatus: FormStatus;
 }
 
 /** A validated form whose submission is one `useApiMutation`. What was typed stays after a failure. */
@@ -25,15 +28,21 @@ export function useApiForm<Input extends FieldValues, Output, Result>({
   defaultValues,
   fieldErrors = {},
   errorHandlers,
-  ...mutationOptions
+  mutationFn,
+  onSuccess,
 }: ApiFormOptions<Input, Output, Result>): ApiForm<Input, Output> {
   const form = useZodForm(schema, defaultValues);
+  const isSavedRef = useRef(false);
   const fieldErrorHandlers = Object.entries(fieldErrors).map(([code, { name, message }]) => [
     code,
     () => form.setError(name, { message }, { shouldFocus: true }),
   ]);
   const { mutate, isPending, isDisabled } = useApiMutation({
-    ...mutationOptions,
+    mutationFn,
+    onSuccess: (result, values) => {
+      isSavedRef.current = true;
+      return onSuccess?.(result, values);
+    },
     errorHandlers: { ...Object.fromEntries(fieldErrorHandlers), ...errorHandlers },
   });
 
@@ -45,6 +54,6 @@ export function useApiForm<Input extends FieldValues, Output, Result>({
     form,
     submitForm,
     submitButtonProps: { isLoading: isPending, isDisabled, onPress: submitForm },
-    hasUnsavedInput: form.formState.isDirty && !isPending,
+    formStatus: { isDirty: form.formState.isDirty, isSaved: () => isSavedRef.current },
   };
 }

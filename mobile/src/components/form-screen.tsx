@@ -6,17 +6,26 @@ import { Dialog } from './dialog';
 import { goBack, Header } from './header';
 import { Screen } from './screen';
 
+export interface FormStatus {
+  isDirty: boolean;
+  /** A function, since a saved form navigates away before it renders again. */
+  isSaved: () => boolean;
+}
+
 interface FormScreenProps {
   title: string;
-  /** When true, leaving the screen asks first. */
-  hasUnsavedInput?: boolean;
+  /** When given, leaving the screen with unsaved input asks first. */
+  formStatus?: FormStatus;
   children: ReactNode;
 }
 
-export function FormScreen({ title, hasUnsavedInput = false, children }: FormScreenProps): ReactNode {
+export function FormScreen({ title, formStatus, children }: FormScreenProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(formStatus?.isDirty ?? false, ({ data: { action } }) => {
+    if (formStatus?.isSaved()) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
   return (
     <Screen header={<Header title={title} onBack={goBack} />}>
       {children}

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/icon';
+import { useHistorySync } from '../features/history/use-history-sync';
 import type { MembershipProps } from '../features/units/unit-scope';
 import { useSelectedMembership } from '../features/units/use-me';
 import { useUnitSummary } from '../features/units/use-unit-summary';
@@ -31,6 +32,7 @@ function UnitTabs({ membership }: MembershipProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const summary = useUnitSummary(membership.unitId, POLL_INTERVAL_MS).data;
+  useHistorySync(membership.unitId);
   return (
     <Tabs
       screenOptions={{

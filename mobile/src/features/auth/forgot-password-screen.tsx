@@ -11,7 +11,7 @@ import { showToast } from '../../components/toast-store';
 import { NEW_PASSWORD_FIELD_PROPS } from './field-props';
 
 export function ForgotPasswordScreen(): ReactNode {
-  const { form, submitForm, submitButtonProps, hasUnsavedInput } = useApiForm({
+  const { form, submitForm, submitButtonProps, formStatus } = useApiForm({
     schema: resetPasswordRequestSchema,
     defaultValues: { email: '', resetCode: '', password: '' },
     mutationFn: (body) => callRoute(routes.resetPassword, { body }),
@@ -28,7 +28,7 @@ export function ForgotPasswordScreen(): ReactNode {
   });
 
   return (
-    <FormScreen title="Forgot password" hasUnsavedInput={hasUnsavedInput}>
+    <FormScreen title="Forgot password" formStatus={formStatus}>
       <AppText color="textSecondary">
         Ask whoever runs Foyerkey for your building for a reset code. A new password signs you out on every phone.
       </AppText>

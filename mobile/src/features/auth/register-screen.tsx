@@ -10,7 +10,7 @@ import { FormScreen } from '../../components/form-screen';
 import { DISPLAY_NAME_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from './field-props';
 
 export function RegisterScreen(): ReactNode {
-  const { form, submitForm, submitButtonProps, hasUnsavedInput } = useApiForm({
+  const { form, submitForm, submitButtonProps, formStatus } = useApiForm({
     schema: registerRequestSchema,
     defaultValues: { displayName: '', email: '', password: '' },
     mutationFn: (body) => callRoute(routes.registerUser, { body }),
@@ -21,7 +21,7 @@ export function RegisterScreen(): ReactNode {
   });
 
   return (
-    <FormScreen title="Create account" hasUnsavedInput={hasUnsavedInput}>
+    <FormScreen title="Create account" formStatus={formStatus}>
       <AppText color="textSecondary">
         Foyerkey is for buildings with a Foyerkey door unit. You'll scan its QR code next.
       </AppText>

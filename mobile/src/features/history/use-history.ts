@@ -1,10 +1,11 @@
 import { type DoorEvent, EVENT_TYPES_BY_FILTER, type EventFilter, type EventPage, routes } from '@foyerkey/protocol';
 import { type InfiniteData, type UseInfiniteQueryResult, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { callRoute } from '../../api/client';
 import { useIsOnline } from '../../api/connectivity';
+import { queryClient } from '../../api/query-client';
 import { getUnitQueryKey } from '../../api/query-keys';
-import { PERSISTED_QUERY_OPTIONS } from '../../api/query-persistence';
+import { limitPages, PERSISTED_QUERY_OPTIONS } from '../../api/query-persistence';
 
 function flattenPages({ pages }: InfiniteData<EventPage>): DoorEvent[] {
   return pages.flatMap(({ events }) => events);
@@ -28,6 +29,11 @@ export function useEventsQuery(
   });
 }
 
+/** Every new event refetches each loaded page, which is too costly for a long list that nobody is reading. */
+function dropOlderPages(unitId: string): void {
+  queryClient.setQueryData(getUnitQueryKey(unitId, 'events', 'list', 'all'), limitPages);
+}
+
 interface History {
   query: UseInfiniteQueryResult<DoorEvent[]>;
   events: DoorEvent[] | undefined;
@@ -42,5 +48,7 @@ export function useHistory(unitId: string, filter: EventFilter, isVisible: boole
     () => (isOnline ? undefined : storedEvents?.filter(({ type }) => EVENT_TYPES_BY_FILTER[filter].includes(type))),
     [isOnline, storedEvents, filter],
   );
+
+  useEffect(() => (isVisible ? () => dropOlderPages(unitId) : undefined), [isVisible, unitId]);
   return { query, events: query.data ?? offlineEvents };
 }

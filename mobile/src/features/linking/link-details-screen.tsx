@@ -14,8 +14,8 @@ import { useClaimNavigation } from './use-claim-navigation';
 export function LinkDetailsScreen(): ReactNode {
   const qrPayload = useScannedCodeStore((state) => state.qrPayload);
   const [isCodeEditable, setIsCodeEditable] = useState(qrPayload === null);
-  const { finishClaim, isFinished } = useClaimNavigation();
-  const { form, submitForm, submitButtonProps, hasUnsavedInput } = useApiForm({
+  const finishClaim = useClaimNavigation();
+  const { form, submitForm, submitButtonProps, formStatus } = useApiForm({
     schema: linkFormSchema,
     defaultValues: { code: qrPayload ?? '', apartmentNumber: '', label: '' },
     mutationFn: (body) => callRoute(routes.claimUnit, { body }),
@@ -31,7 +31,7 @@ export function LinkDetailsScreen(): ReactNode {
   }
 
   return (
-    <FormScreen title="Link device" hasUnsavedInput={hasUnsavedInput && !isFinished}>
+    <FormScreen title="Link device" formStatus={formStatus}>
       {isCodeEditable ? (
         <CodeField
           form={form}

@@ -6,13 +6,8 @@ import { isApproved } from '../units/memberships';
 import { selectUnit } from '../units/unit-store';
 import { updateCachedMe, useMembership, useSelectedMembership } from '../units/use-me';
 
-interface ClaimNavigation {
-  /** Stores a claim's result and leaves the linking screens for Home or Waiting. */
-  finishClaim: (response: { membership: OwnMembership }) => Promise<void>;
-  isFinished: boolean;
-}
-
-export function useClaimNavigation(): ClaimNavigation {
+/** Returns a function that stores a claim's result and leaves the linking screens for Home or Waiting. */
+export function useClaimNavigation(): (response: { membership: OwnMembership }) => Promise<void> {
   const navigation = useNavigation();
   const [claimedUnitId, setClaimedUnitId] = useState<string>();
   const membership = useMembership(claimedUnitId);
@@ -39,5 +34,5 @@ export function useClaimNavigation(): ClaimNavigation {
     setClaimedUnitId(claimed.unitId);
   }
 
-  return { finishClaim, isFinished: claimedUnitId !== undefined };
+  return finishClaim;
 }

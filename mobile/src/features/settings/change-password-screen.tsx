@@ -11,7 +11,7 @@ import { showToast } from '../../components/toast-store';
 import { NEW_PASSWORD_FIELD_PROPS } from '../auth/field-props';
 
 export function ChangePasswordScreen(): ReactNode {
-  const { form, submitForm, submitButtonProps, hasUnsavedInput } = useApiForm({
+  const { form, submitForm, submitButtonProps, formStatus } = useApiForm({
     schema: changePasswordRequestSchema,
     defaultValues: { currentPassword: '', password: '' },
     mutationFn: (body) => callRoute(routes.changePassword, { body }),
@@ -23,7 +23,7 @@ export function ChangePasswordScreen(): ReactNode {
   });
 
   return (
-    <FormScreen title="Change password" hasUnsavedInput={hasUnsavedInput}>
+    <FormScreen title="Change password" formStatus={formStatus}>
       <AppText color="textSecondary">This signs you out on every other phone, so do it if you've lost one.</AppText>
       <PasswordField
         form={form}

@@ -14,7 +14,7 @@ import { updateCachedMe, useMe } from '../units/use-me';
 const formSchema = z.object({ displayName: displayNameSchema });
 
 export function DisplayNameScreen(): ReactNode {
-  const { form, submitForm, submitButtonProps, hasUnsavedInput } = useApiForm({
+  const { form, submitForm, submitButtonProps, formStatus } = useApiForm({
     schema: formSchema,
     defaultValues: { displayName: useMe().data?.user.displayName },
     mutationFn: (body) => callRoute(routes.updateMe, { body }),
@@ -26,7 +26,7 @@ export function DisplayNameScreen(): ReactNode {
   });
 
   return (
-    <FormScreen title="Your name" hasUnsavedInput={hasUnsavedInput}>
+    <FormScreen title="Your name" formStatus={formStatus}>
       <FormField form={form} name="displayName" {...DISPLAY_NAME_FIELD_PROPS} autoFocus onSubmitEditing={submitForm} />
       <Button label="Save" {...submitButtonProps} />
     </FormScreen>

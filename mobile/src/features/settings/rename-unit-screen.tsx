@@ -11,7 +11,7 @@ import { showToast } from '../../components/toast-store';
 import type { MembershipProps } from '../units/unit-scope';
 
 export function RenameUnitScreen({ membership: { unit } }: MembershipProps): ReactNode {
-  const { form, submitForm, submitButtonProps, hasUnsavedInput } = useApiForm({
+  const { form, submitForm, submitButtonProps, formStatus } = useApiForm({
     schema: renameUnitRequestSchema,
     defaultValues: { label: unit.label },
     mutationFn: (body) => callRoute(routes.renameUnit, { params: { unitId: unit.id }, body }),
@@ -23,7 +23,7 @@ export function RenameUnitScreen({ membership: { unit } }: MembershipProps): Rea
   });
 
   return (
-    <FormScreen title="Rename unit" hasUnsavedInput={hasUnsavedInput}>
+    <FormScreen title="Rename unit" formStatus={formStatus}>
       <FormField
         form={form}
         name="label"

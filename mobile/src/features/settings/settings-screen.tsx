@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
+import { useIsOnline } from '../../api/connectivity';
 import { AppText } from '../../components/app-text';
 import { RowGroup } from '../../components/card';
 import { goBack, Header } from '../../components/header';
@@ -19,6 +20,7 @@ interface SettingsScreenProps {
 }
 
 export function SettingsScreen({ membership }: SettingsScreenProps): ReactNode {
+  const isOnline = useIsOnline();
   const user = useMe().data?.user;
   return (
     <Screen header={<Header title="Settings" onBack={membership ? undefined : goBack} />}>
@@ -29,6 +31,7 @@ export function SettingsScreen({ membership }: SettingsScreenProps): ReactNode {
             title={user.displayName}
             subtitle={user.email}
             hasChevron
+            isDisabled={!isOnline}
             onPress={() => router.push('/display-name')}
           />
         </RowGroup>
