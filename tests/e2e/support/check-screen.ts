@@ -1,0 +1,75 @@
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+/** The elements whose `maxFontSizeMultiplier` or `allowFontScaling` limits them on a phone. The DOM shows neither. */
+const MAX_TEXT_SCALES = { '[role="tablist"]': 1, '[aria-label="Open door"]': 1.25 };
+
+export async function expectNoAxeViolations(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
+  expect.soft(seriousViolations).toEqual([]);
+}
+
+/** Imitates the phone's 200% text size, which browsers do not apply to pixel sizes. Returns a function that undoes it. */
+async function doubleTextSize(page: Page): Promise<() => Promise<void>> {
+  const animations = await page.evaluateHandle((maxScales) => {
+    const elements = [...document.querySelectorAll('[dir="auto"], input, textarea')];
+    const sizes = elements.map((element) => {
+      const scale = Object.entries(maxScales).find(([selector]) => element.closest(selector))?.[1] ?? 2;
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      const scaleLength = (length: string): string => length.replace(/[\d.]+/, (size) => String(Number(size) * scale));
+      return { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) };
+    });
+    // A filled animation overrides the styles that React owns without changing them.
+    return elements.map((element, index) => element.animate(sizes[index], { fill: 'forwards' }));
+  }, MAX_TEXT_SCALES);
+  return () =>
+    animations.evaluate((list) => {
+      for (const animation of list) animation.cancel();
+    });
+}
+
+function listOverflowingTexts(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('[dir="auto"]:not([aria-hidden="true"] *)')]
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return left < 0 || right > document.documentElement.clientWidth + 1;
+      })
+      .map((element) => element.textContent ?? ''),
+  );
+}
+
+/**
+ * Checks the current screen with axe in light and dark, and for text that leaves the screen at 320 points and at 200%
+ * text size. With `SCREENSHOT_DIRECTORY` set, it saves each variant there as `<name>.<variant>.png`.
+ */
+export async function checkScreen(page: Page, name: string): Promise<void> {
+  async function checkVariant(variant: string): Promise<void> {
+    await expect.poll(() => listOverflowingTexts(page), `${name}.${variant}`).toEqual([]);
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+    const directory = process.env.SCREENSHOT_DIRECTORY;
+    // Taking the screenshot also fast-forwards CSS transitions, whose intermediate colours would mislead axe.
+    await page.screenshot({
+      animations: 'disabled',
+      path: directory && path.join(directory, `${name}.${variant}.png`),
+    });
+  }
+
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await checkVariant(colorScheme);
+    await expectNoAxeViolations(page);
+  }
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await checkVariant('small');
+  const restoreTextSize = await doubleTextSize(page);
+  await checkVariant('small-large-text');
+  await restoreTextSize();
+  await page.setViewportSize(REGULAR_VIEWPORT);
+}
