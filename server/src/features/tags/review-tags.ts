@@ -14,8 +14,9 @@ async function flagTags(context: TransactionContext, unitId: string, condition?:
     .where(and(eq(tags.unitId, unitId), condition))
     .returning({ id: tags.id, needsReview: tags.needsReview });
   if (changedTags.length === 0) return;
-  await recordTagVersions(context, changedTags);
-  if (changedTags.some(({ needsReview }) => needsReview)) await enqueuePushes(context, { type: 'tag_review', unitId });
+  const flaggedTags = changedTags.filter(({ needsReview }) => needsReview);
+  await recordTagVersions(context, flaggedTags);
+  if (flaggedTags.length > 0) await enqueuePushes(context, { type: 'tag_review', unitId });
   context.publishAfterCommit(...createInvalidations(unitId, ['tags']));
 }
 
