@@ -61,6 +61,8 @@ export const eventSchema = z
     tagLabel: z.string().nullable(),
     maskedUid: z.string().nullable(),
     occurredAt: timestampSchema,
+    /** On an alert: the id of the first alert of its push. */
+    alertGroupId: idSchema.nullish(),
     acknowledgedAt: timestampSchema.nullable(),
     acknowledgedByName: z.string().nullable(),
     meta: eventMetaSchema,

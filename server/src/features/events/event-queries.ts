@@ -15,7 +15,7 @@ export const EVENT_COLUMNS = sql`
   events.tag_id as "tagId", events.tag_label as "tagLabel", events.masked_uid as "maskedUid",
   events.occurred_at as "occurredAt", events.acknowledged_at as "acknowledgedAt",
   ${selectUserName(sql`events.acknowledged_by`, sql`events.acknowledged_at is not null`)} as "acknowledgedByName",
-  events.meta`;
+  events.alert_group_id as "alertGroupId", events.meta`;
 
 /** True for an `events` row of the unit that does not predate the unit's current claim. */
 export function isInHistory(unitId: SQLWrapper): SQL {
