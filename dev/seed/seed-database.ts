@@ -25,6 +25,9 @@ async function deleteUnseededUnits(client: pg.Client): Promise<void> {
   const { rows } = await client.query<{ tableName: string }>(
     `select conrelid::regclass as "tableName" from pg_constraint where confrelid = 'door_units'::regclass`,
   );
+  // The next seed opens at the same past times, which the rate limit would refuse.
+  await client.query(`update users set last_open_at = null from memberships
+    where user_id = users.id and unit_id in (${unitIdsQuery})`);
   for (const { tableName } of rows) await client.query(`delete from ${tableName} where unit_id in (${unitIdsQuery})`);
   await client.query(`delete from door_units where id in (${unitIdsQuery})`);
   await client.query('delete from dev.simulated_units where not is_seeded');

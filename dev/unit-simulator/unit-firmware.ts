@@ -79,6 +79,10 @@ export class UnitFirmware {
     this.#door.releaseLock({ cause: 'exit_button' });
   }
 
+  raiseAlert(): void {
+    this.#outbox.addEvent('unauthorised_entry');
+  }
+
   handleTagRead(uid: string): void {
     const isEnrolmentResult = this.#commands.completeEnrolment(uid);
     if (this.#context.storage.hasUid(uid)) {

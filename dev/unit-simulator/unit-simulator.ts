@@ -114,6 +114,11 @@ export class UnitSimulator {
     this.#getFirmware().handleExitButton();
   }
 
+  /** Raises `unauthorised_entry` whatever the state of the lock and the door. */
+  raiseAlert(): void {
+    this.#getFirmware().raiseAlert();
+  }
+
   #setDoorState(doorState: UnitEnvironment['doorState']): void {
     if (doorState === this.#environment.doorState) return;
     this.#environment.doorState = doorState;
