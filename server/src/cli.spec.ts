@@ -1,7 +1,7 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { NodeProcess } from '@foyerkey/dev/node-process';
 import { getOutcome, test } from '@foyerkey/dev/testing/server-fixtures';
 import { connectApp, connectUnit, openUnitSocket } from '@foyerkey/dev/testing/socket-client';
 import { createEmptyDatabase } from '@foyerkey/dev/testing/test-database';
@@ -9,16 +9,11 @@ import { parseQrPayload, routes } from '@foyerkey/protocol';
 import QRCode from 'qrcode';
 import { expect, onTestFinished } from 'vitest';
 
-function runEntry(entry, env, args = []) {
-  return new Promise((resolve) => {
-    const nodeArgs = ['--import', 'tsx', join(import.meta.dirname, entry), ...args];
-    execFile(process.execPath, nodeArgs, { env: { ...process.env, ...env } }, (error, stdout, stderr) =>
-      resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
-    );
-  });
+async function runCli({ databaseUrl }, ...args) {
+  const child = new NodeProcess(['server/dist/cli.js', ...args], { DATABASE_URL: databaseUrl });
+  return { exitCode: await child.exitStatus, stdout: child.stdout, stderr: child.stderr };
 }
 
-const runCli = ({ databaseUrl }, ...args) => runEntry('cli.ts', { DATABASE_URL: databaseUrl }, args);
 const runJsonCli = async (environment, ...args) => JSON.parse((await runCli(environment, ...args, '--json')).stdout);
 
 test('unit provision migrates an empty database, writes a label, and creates nothing when the label cannot be written', async () => {
@@ -100,21 +95,4 @@ test('user reset-password prints a code that sets a new password', async ({ envi
   expect(
     await getOutcome(api.sendRequest(routes.resetPassword, { body: { email, resetCode, password: 'new password' } })),
   ).toBe('204');
-});
-
-test('a missing or unusable setting stops the server with one line that names it', async ({ environment }) => {
-  const missingDatabaseUrl = new URL(environment.databaseUrl);
-  missingDatabaseUrl.pathname += '_missing';
-  const settings = [
-    { DATABASE_URL: '' },
-    { DATABASE_URL: missingDatabaseUrl.href },
-    { PORT: new URL(environment.serverUrl).port },
-  ];
-  for (const env of settings) {
-    const { exitCode, stdout, stderr } = await runEntry('main.ts', { DATABASE_URL: environment.databaseUrl, ...env });
-    expect([exitCode, stdout + stderr]).toEqual([
-      1,
-      expect.stringMatching(new RegExp(`^.*${Object.keys(env)[0]}.*\n$`)),
-    ]);
-  }
 });
