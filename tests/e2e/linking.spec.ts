@@ -9,6 +9,14 @@ async function enterLinkCode(page, linkCode) {
   await fillFields(page, { 'Link code': linkCode, 'Apartment number': '4' });
 }
 
+async function pullDown(page) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 200, y: 200 }] });
+  for (const y of [250, 350, 450])
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 200, y }] });
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 function decideRequest(building, member, route) {
   return building.admin.api.callRoute(route, { params: { membershipId: member.membershipId } });
 }
@@ -117,8 +125,7 @@ test('refreshes Waiting on a pull, and cancels the request', async ({ environmen
   const page = await openPhone(member);
   await expect(getHeading(page, 'Waiting for approval')).toBeVisible();
   const releaseRequests = await holdApiRequests(page);
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Input.synthesizeScrollGesture', { x: 200, y: 200, yDistance: 300, gestureSourceType: 'touch' });
+  await pullDown(page);
   await expect(page.getByLabel('Refreshing')).toBeVisible();
   await releaseRequests();
   await expect(page.getByLabel('Refreshing')).toBeHidden();

@@ -1,4 +1,4 @@
-import { HOUR_MS, OPEN_REQUEST_WINDOW_MS, OPEN_TIMEOUT_MS, routes, SECOND_MS } from '@foyerkey/protocol';
+import { HOUR_MS, MINUTE_MS, OPEN_REQUEST_WINDOW_MS, OPEN_TIMEOUT_MS, routes, SECOND_MS } from '@foyerkey/protocol';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
 import { answerWithServerError, holdApiRequests } from './support/network';
@@ -175,4 +175,24 @@ test('keeps the button in place while cards and the offline banner appear', asyn
   await expect(getButton(page, 'Open door')).toBeDisabled();
 
   expect(await getButton(page, 'Open door').boundingBox()).toEqual(expectedBox);
+});
+
+test('ends in "unknown" when every request times out, and recovers at the first answer', async ({
+  building,
+  resident,
+  openPhone,
+}) => {
+  const page = await openPhone(resident);
+  await expect(getButton(page, 'Open door')).toBeEnabled();
+  const releaseRequests = await holdApiRequests(page);
+  await pressButton(page, 'Open door');
+  await Promise.all([
+    checkScreen(page, 'home-sending'),
+    expect(getToast(page)).toContainText('Outcome unknown.', { timeout: MINUTE_MS }),
+  ]);
+  await expect(getText(page, "You're offline")).toBeVisible();
+
+  await releaseRequests();
+  await pressButton(page, 'Open door');
+  await expectOneRelease(page, building);
 });

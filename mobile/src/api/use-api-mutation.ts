@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { showToast } from '../components/toast-store';
+import { dismissRetryToast, showToast } from '../components/toast-store';
 import { ApiError, type ApiErrorCode, describeError, getErrorCode, isRefusal } from './api-error';
 import { useIsOnline } from './connectivity';
 
@@ -42,6 +42,7 @@ export function useApiMutation<Variables = void, Result = unknown>({
   function mutate(variables: Variables): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
+    dismissRetryToast();
     mutation.mutate(variables);
   }
 

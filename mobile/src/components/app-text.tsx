@@ -3,6 +3,9 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Colors } from '../colors';
 import { TEXT_STYLES, useTheme } from '../theme';
 
+/** Text that is large already grows less, as in both platforms' own type scales. Body text has no limit. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_STYLES, number>> = { display: 1.4, title: 1.4, heading: 1.6 };
+
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
   color?: keyof Colors;
@@ -19,6 +22,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[styles.text, TEXT_STYLES[variant], { color: colors[color] }, isCentered && styles.centered, style]}
     />

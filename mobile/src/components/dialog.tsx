@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, useTheme } from '../theme';
 import { AppText } from './app-text';
@@ -20,7 +20,8 @@ export function Dialog({ title, message, children, onDismiss }: DialogProps): Re
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS refuses to present a modal while another is still animating out.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onDismiss}
     >
@@ -30,10 +31,11 @@ export function Dialog({ title, message, children, onDismiss }: DialogProps): Re
           { paddingTop: insets.top + SPACING.huge, paddingBottom: insets.bottom + SPACING.small },
         ]}
       >
-        <View
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onDismiss}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onDismiss}
         />
         <View
           onAccessibilityEscape={onDismiss}

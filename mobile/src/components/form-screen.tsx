@@ -5,11 +5,21 @@ import { Button } from './button';
 import { Dialog } from './dialog';
 import { goBack, Header } from './header';
 import { Screen } from './screen';
+import { showToast } from './toast-store';
 
 export interface FormStatus {
   isDirty: boolean;
   /** A function, since a saved form navigates away before it renders again. */
   isSaved: () => boolean;
+}
+
+/** Returns a function that confirms a save and closes the screen, unless the user has left it in the meantime. */
+export function useCloseForm(): (message: string, detail?: string) => void {
+  const navigation = useNavigation();
+  return (message, detail) => {
+    showToast({ tone: 'success', message, detail });
+    if (navigation.isFocused()) goBack();
+  };
 }
 
 interface FormScreenProps {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme';
 import { AppText } from './app-text';
 import { IconButton } from './button';
 
@@ -22,32 +22,27 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, onBack, action }: HeaderProps): ReactNode {
   return (
-    <View style={[styles.header, onBack && styles.headerWithBackButton]}>
-      {onBack && <IconButton icon={ArrowLeft} label="Back" color="textPrimary" onPress={onBack} />}
-      <View style={styles.titles}>
-        <AppText role="heading" variant={onBack ? 'heading' : 'title'}>
+    <View style={styles.header}>
+      <View style={[styles.titleLine, onBack && styles.titleLineWithBackButton]}>
+        {onBack && <IconButton icon={ArrowLeft} label="Back" color="textPrimary" onPress={onBack} />}
+        <AppText role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {subtitle}
-          </AppText>
-        ) : null}
+        {action}
       </View>
-      {action}
+      {subtitle ? (
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
+          {subtitle}
+        </AppText>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.tiny,
-    minHeight: 72,
-    paddingHorizontal: SPACING.medium,
-    paddingVertical: SPACING.small,
-  },
-  headerWithBackButton: { paddingStart: SPACING.tiny },
-  titles: { flex: 1 },
+  header: { paddingHorizontal: SPACING.medium, paddingTop: SPACING.small + SPACING.tiny, paddingBottom: SPACING.small },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny, minHeight: MIN_TOUCH_SIZE },
+  titleLineWithBackButton: { marginStart: SPACING.tiny - SPACING.medium },
+  title: { flex: 1 },
+  subtitle: { marginTop: -SPACING.tiny, marginBottom: SPACING.tiny },
 });

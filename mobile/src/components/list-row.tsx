@@ -1,11 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { SPACING, type Tone } from '../theme';
 import { AppText } from './app-text';
 import { Icon, IconCircle } from './icon';
+
+/** Below this window width per unit of font scale, the icon gives way so that words need not break. */
+const MIN_SCALED_WIDTH_FOR_ICON = 200;
 
 interface ListRowProps {
   icon: LucideIcon;
@@ -35,9 +38,10 @@ export function ListRow({
   onPress,
   isDisabled,
 }: ListRowProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   const content = (
     <View style={[styles.row, isDisabled && styles.disabled]}>
-      <IconCircle icon={icon} tone={tone} />
+      {width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON && <IconCircle icon={icon} tone={tone} />}
       <View style={styles.lines}>
         <View style={styles.titleLine}>
           <AppText variant="strong">{title}</AppText>

@@ -7,7 +7,7 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { useAnnouncement } from './use-announcement';
 
-const OFFLINE_TEXT = "You're offline. Reconnecting…";
+const OFFLINE_TEXT = "You're offline";
 
 export function OfflineBanner(): ReactNode {
   const { colors } = useTheme();

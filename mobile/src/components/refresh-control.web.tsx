@@ -10,7 +10,7 @@ import {
 const TRIGGER_DISTANCE = 56;
 
 function getTouchY(event: GestureResponderEvent): number {
-  return event.nativeEvent.touches[0]?.pageY ?? 0;
+  return event.nativeEvent.changedTouches[0]?.pageY ?? 0;
 }
 
 /** react-native-web's RefreshControl ignores the gesture. This one wraps the scroll view and follows the touch. */
@@ -23,13 +23,13 @@ export function RefreshControl({ children, refreshing, onRefresh, tintColor }: R
     startYRef.current = scrollElement?.scrollTop === 0 ? getTouchY(event) : null;
   }
 
-  function updatePull(event: GestureResponderEvent): void {
-    if (startYRef.current === null) return;
-    setPullDistance(Math.min(TRIGGER_DISTANCE, Math.max(0, (getTouchY(event) - startYRef.current) / 2)));
+  function getPullDistance(event: GestureResponderEvent): number {
+    if (startYRef.current === null) return 0;
+    return Math.min(TRIGGER_DISTANCE, Math.max(0, (getTouchY(event) - startYRef.current) / 2));
   }
 
-  function endPull(): void {
-    if (pullDistance === TRIGGER_DISTANCE) onRefresh?.();
+  function endPull(event: GestureResponderEvent): void {
+    if (getPullDistance(event) === TRIGGER_DISTANCE) onRefresh?.();
     setPullDistance(0);
   }
 
@@ -38,7 +38,7 @@ export function RefreshControl({ children, refreshing, onRefresh, tintColor }: R
     <View
       style={styles.container}
       onTouchStart={startPull}
-      onTouchMove={updatePull}
+      onTouchMove={(event) => setPullDistance(getPullDistance(event))}
       onTouchEnd={endPull}
       onTouchCancel={() => setPullDistance(0)}
     >

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme';
 import { ContentOffsetContext } from './app-frame';
 import { PullToRefresh } from './pull-to-refresh';
+import { ScreenFooter } from './screen-footer';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -35,7 +36,7 @@ export function Screen({ header, children, footer, isScrollable = true, onRefres
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -44,5 +45,4 @@ export function Screen({ header, children, footer, isScrollable = true, onRefres
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.medium, padding: SPACING.medium, paddingTop: SPACING.small },
-  footer: { gap: SPACING.small, padding: SPACING.medium, paddingTop: SPACING.small },
 });

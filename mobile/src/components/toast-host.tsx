@@ -3,7 +3,7 @@ import { useSegments } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../api/connectivity';
@@ -52,17 +52,17 @@ function ToastView({ tone, message, detail, onRetry }: Toast): ReactNode {
 }
 
 export function ToastHost(): ReactNode {
-  const { toast, sequenceNumber } = useToastStore();
+  const { toast, sequenceNumber, footer } = useToastStore();
   const insets = useSafeAreaInsets();
   const hasTabBar = useSegments()[0] === '(tabs)';
-  const marginBottom = insets.bottom + (hasTabBar ? TAB_BAR_HEIGHT : 0);
+  const marginBottom = insets.bottom + (hasTabBar ? TAB_BAR_HEIGHT : 0) + (footer?.height ?? 0);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.host}>
       {toast && (
-        // A toast without a button lets taps through to the controls that it covers.
-        <View style={[{ marginBottom }, !toast.onRetry && styles.inert]}>
+        // A tap dismisses the toast, and never reaches a control that it hides.
+        <Pressable accessible={false} tabIndex={-1} onPress={dismissToast} style={{ marginBottom }}>
           <ToastView key={sequenceNumber} {...toast} />
-        </View>
+        </Pressable>
       )}
     </KeyboardAvoidingView>
   );
@@ -70,7 +70,6 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  inert: { pointerEvents: 'none' },
   surface: { margin: SPACING.small, borderRadius: RADIUS.control, borderWidth: 1 },
   content: {
     flexDirection: 'row',

@@ -64,6 +64,6 @@ export function TabsLayout(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: 2 },
-  label: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
+  label: { fontFamily: 'System', fontSize: 11, lineHeight: 16, fontWeight: '600' },
   badge: { fontWeight: '700' },
 });

@@ -4,8 +4,11 @@ import { expect, type Page } from '@playwright/test';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
-/** The elements whose `maxFontSizeMultiplier` or `allowFontScaling` limits them on a phone. The DOM shows neither. */
-const MAX_TEXT_SCALES = { '[role="tablist"]': 1, '[aria-label="Open door"]': 1.25 };
+/** The app's `maxFontSizeMultiplier` and `allowFontScaling` limits, which the DOM does not show. */
+const MAX_TEXT_SCALES = {
+  bySelector: { '[role="tablist"]': 1, '[aria-label="Open door"]': 1.25 },
+  byFontSize: { '34px': 1.4, '26px': 1.4, '20px': 1.6 } as Record<string, number>,
+};
 
 export async function expectNoAxeViolations(page: Page): Promise<void> {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -17,11 +20,12 @@ export async function expectNoAxeViolations(page: Page): Promise<void> {
 
 /** Imitates the phone's 200% text size, which browsers do not apply to pixel sizes. Returns a function that undoes it. */
 async function doubleTextSize(page: Page): Promise<() => Promise<void>> {
-  const animations = await page.evaluateHandle((maxScales) => {
+  const animations = await page.evaluateHandle(({ bySelector, byFontSize }) => {
     const elements = [...document.querySelectorAll('[dir="auto"], input, textarea')];
     const sizes = elements.map((element) => {
-      const scale = Object.entries(maxScales).find(([selector]) => element.closest(selector))?.[1] ?? 2;
       const { fontSize, lineHeight } = getComputedStyle(element);
+      const scale =
+        Object.entries(bySelector).find(([selector]) => element.closest(selector))?.[1] ?? byFontSize[fontSize] ?? 2;
       const scaleLength = (length: string): string => length.replace(/[\d.]+/, (size) => String(Number(size) * scale));
       return { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) };
     });

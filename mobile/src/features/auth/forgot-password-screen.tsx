@@ -5,20 +5,16 @@ import { useApiForm } from '../../api/use-api-form';
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { CodeField, EmailField, PasswordField } from '../../components/form-field';
-import { FormScreen } from '../../components/form-screen';
-import { goBack } from '../../components/header';
-import { showToast } from '../../components/toast-store';
+import { FormScreen, useCloseForm } from '../../components/form-screen';
 import { NEW_PASSWORD_FIELD_PROPS } from './field-props';
 
 export function ForgotPasswordScreen(): ReactNode {
+  const closeForm = useCloseForm();
   const { form, submitForm, submitButtonProps, formStatus } = useApiForm({
     schema: resetPasswordRequestSchema,
     defaultValues: { email: '', resetCode: '', password: '' },
     mutationFn: (body) => callRoute(routes.resetPassword, { body }),
-    onSuccess: () => {
-      showToast({ tone: 'success', message: 'Password changed.', detail: 'Sign in with your new password.' });
-      goBack();
-    },
+    onSuccess: () => closeForm('Password changed.', 'Sign in with your new password.'),
     fieldErrors: {
       invalid_reset_code: {
         name: 'resetCode',

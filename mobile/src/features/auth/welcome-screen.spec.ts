@@ -50,3 +50,11 @@ it('shows Welcome with an explanation after a 401', async () => {
 
   expect(screen.getByText("You've been signed out")).toBeVisible();
 });
+
+it('withdraws Retry once the form is submitted again', async () => {
+  await renderApp({ isSignedIn: false, memberships: [] });
+  await submitCredentials(createErrorResponse('service_unavailable'));
+  await submitCredentials();
+
+  expect(screen.queryByText('Retry')).toBeNull();
+});

@@ -28,7 +28,7 @@ export function WelcomeScreen(): ReactNode {
     <Screen>
       <View style={styles.brand}>
         <BrandMark />
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+        <AppText role="heading" variant="display">
           Foyerkey
         </AppText>
         <AppText color="textSecondary" isCentered>

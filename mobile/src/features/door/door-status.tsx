@@ -12,6 +12,7 @@ import { formatTimeOrDay } from '../../format';
 import { SPACING } from '../../theme';
 import { describeEvent } from '../history/describe-event';
 import { useUnitSummary } from '../units/use-unit-summary';
+import { useIsWindowCompact } from './use-is-window-compact';
 
 const APPEARANCES: Record<DoorState, { icon: LucideIcon; color: keyof Colors; label: string }> = {
   closed: { icon: DoorClosed, color: 'textPrimary', label: 'Door closed' },
@@ -31,11 +32,12 @@ interface DoorStatusProps {
 
 export function DoorStatus({ unitId, doorState }: DoorStatusProps): ReactNode {
   const summary = useUnitSummary(unitId).data;
+  const isCompact = useIsWindowCompact();
   const { icon, color, label } = APPEARANCES[doorState];
   return (
     <View style={styles.status}>
-      <View style={styles.state}>
-        <Icon icon={icon} color={color} size={28} />
+      <View style={[styles.state, isCompact && styles.compactState]}>
+        <Icon icon={icon} color={color} size={isCompact ? 28 : 48} />
         <AppText variant="heading" color={color} aria-live="polite">
           {label}
         </AppText>
@@ -55,5 +57,6 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     paddingVertical: SPACING.small,
   },
-  state: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small, maxWidth: '100%' },
+  compactState: { flexDirection: 'row' },
+  state: { alignItems: 'center', gap: SPACING.small, maxWidth: '100%' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api/connectivity';
 import { Screen } from '../../components/screen';
 import { SPACING } from '../../theme';
@@ -11,6 +11,7 @@ import { AdminCards } from './admin-cards';
 import { DoorStatus } from './door-status';
 import { OpenButton } from './open-button';
 import { UnitStatusLine } from './unit-status-line';
+import { useIsWindowCompact } from './use-is-window-compact';
 
 export function HomeScreen({ membership }: MembershipProps): ReactNode {
   const { unit, role } = membership;
@@ -18,23 +19,27 @@ export function HomeScreen({ membership }: MembershipProps): ReactNode {
   // While polling fails, the last known state would pass for the current one.
   const isStateCurrent = useIsOnline() && !isError;
   const connection = unit.online ? 'online' : 'offline';
+  // A toast never covers the button: it shows below it where there is room, and above it otherwise.
+  const isCompact = useIsWindowCompact();
+  const button = <OpenButton membership={membership} />;
   const header = (
     <UnitSelector membership={membership}>
       <UnitStatusLine connection={isStateCurrent ? connection : 'unknown'} membershipRole={role} />
     </UnitSelector>
   );
   return (
-    <Screen header={header} isScrollable={false}>
+    <Screen header={header} footer={isCompact && button} isScrollable={false}>
       <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <HomeAlertCards membership={membership} />
         {role === 'admin' && <AdminCards membership={membership} />}
         <DoorStatus unitId={unit.id} doorState={(isStateCurrent && unit.doorState) || 'unknown'} />
       </ScrollView>
-      <OpenButton membership={membership} />
+      {!isCompact && <View style={styles.buttonAboveToast}>{button}</View>}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  buttonAboveToast: { paddingTop: SPACING.small, paddingBottom: 88 },
   content: { flexGrow: 1, gap: SPACING.small, paddingHorizontal: SPACING.medium, paddingVertical: SPACING.small },
 });

@@ -4,7 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useIsOnline } from '../../api/connectivity';
 import type { Colors } from '../../colors';
@@ -13,6 +13,7 @@ import { Icon } from '../../components/icon';
 import { getTint, RADIUS, SPACING, useTheme } from '../../theme';
 import type { MembershipProps } from '../units/unit-scope';
 import { type OpenPhase, requestOpen, useOpenPhase } from './open-store';
+import { useIsWindowCompact } from './use-is-window-compact';
 
 interface Appearance {
   label: string;
@@ -31,23 +32,17 @@ const APPEARANCES: Record<OpenPhase | 'offline', Appearance> = {
   offline: { label: 'Open door', icon: KeyRound, fill: 'border', content: 'textSecondary' },
 };
 
-const COMPACT_WINDOW_HEIGHT = 700;
-/** The regular bottom margin leaves room for a toast below the button. */
-const LAYOUTS = {
-  regular: { diameter: 200, marginBottom: 84 },
-  compact: { diameter: 176, marginBottom: SPACING.medium },
-};
+const DIAMETERS = { regular: 200, compact: 176 };
 const ICON_SIZE = 52;
 
 export function OpenButton({ membership: { unit } }: MembershipProps): ReactNode {
   const { colors } = useTheme();
-  const { diameter, marginBottom } =
-    LAYOUTS[useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 'compact' : 'regular'];
+  const diameter = DIAMETERS[useIsWindowCompact() ? 'compact' : 'regular'];
   const isOnline = useIsOnline();
   const phase = useOpenPhase(unit.id);
   const { label, icon, fill, content = 'onPrimary' } = APPEARANCES[phase === 'ready' && !isOnline ? 'offline' : phase];
   return (
-    <View style={[styles.halo, { marginBottom, backgroundColor: getTint(colors[fill]) }]}>
+    <View style={[styles.halo, { backgroundColor: getTint(colors[fill]) }]}>
       <TouchableRipple
         role="button"
         aria-label="Open door"

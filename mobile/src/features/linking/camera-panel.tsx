@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { type ReactNode, useState } from 'react';
+import { AppText } from '../../components/app-text';
 import { EmptyState, LoadingState } from '../../components/states';
 import { OpenSettingsButton } from './open-settings-button';
 import { QrScanner } from './qr-scanner';
@@ -37,9 +38,11 @@ export function CameraPanel({ onScan }: CameraPanelProps): ReactNode {
     );
   }
   // The camera is released while another screen covers this one.
-  return access === 'granted' && isFocused ? (
-    <QrScanner onScan={onScan} onError={() => setHasFailed(true)} />
-  ) : (
-    <LoadingState />
+  if (access === 'checking' || !isFocused) return <LoadingState />;
+  return (
+    <>
+      <AppText color="textSecondary">Scan the QR code on the unit at your building's front door.</AppText>
+      <QrScanner onScan={onScan} onError={() => setHasFailed(true)} />
+    </>
   );
 }

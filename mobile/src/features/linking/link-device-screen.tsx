@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { ReactNode } from 'react';
-import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { Header } from '../../components/header';
 import { Screen } from '../../components/screen';
@@ -27,7 +26,6 @@ export function LinkDeviceScreen({ onBack }: LinkDeviceScreenProps): ReactNode {
         <Button label="Enter code instead" icon={Keyboard} variant="outlined" onPress={() => showDetailsScreen(null)} />
       }
     >
-      <AppText color="textSecondary">Scan the QR code on the unit at your building's front door.</AppText>
       <CameraPanel onScan={showDetailsScreen} />
     </Screen>
   );

@@ -5,20 +5,16 @@ import { useApiForm } from '../../api/use-api-form';
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { PasswordField } from '../../components/form-field';
-import { FormScreen } from '../../components/form-screen';
-import { goBack } from '../../components/header';
-import { showToast } from '../../components/toast-store';
+import { FormScreen, useCloseForm } from '../../components/form-screen';
 import { NEW_PASSWORD_FIELD_PROPS } from '../auth/field-props';
 
 export function ChangePasswordScreen(): ReactNode {
+  const closeForm = useCloseForm();
   const { form, submitForm, submitButtonProps, formStatus } = useApiForm({
     schema: changePasswordRequestSchema,
     defaultValues: { currentPassword: '', password: '' },
     mutationFn: (body) => callRoute(routes.changePassword, { body }),
-    onSuccess: () => {
-      showToast({ tone: 'success', message: 'Password changed.', detail: 'Every other phone is signed out.' });
-      goBack();
-    },
+    onSuccess: () => closeForm('Password changed.', 'Every other phone is signed out.'),
     fieldErrors: { invalid_password: { name: 'currentPassword', message: "That isn't your current password." } },
   });
 

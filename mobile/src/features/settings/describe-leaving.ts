@@ -18,13 +18,15 @@ export function describeLeaving({ role, unit }: OwnMembership, summary: UnitSumm
     };
   }
 
-  const sentences = [
-    "You won't be able to open the door.",
-    ownTagCount > 0 && `Your ${formatCount(ownTagCount, 'tag')} will be removed too.`,
-    isOnlyMember
-      ? "You're the only member, so the next person to scan the unit's QR code will control the door. They won't see its history."
-      : "To come back, you'll need the administrator's approval.",
-    pendingRequestCount > 0 && `${formatCount(pendingRequestCount, 'waiting request')} will be dropped.`,
-  ];
-  return { isAllowed: true, title: `Leave ${unit.label}?`, message: sentences.filter(Boolean).join(' ') };
+  const tagWarning = ownTagCount > 0 ? ` Your ${formatCount(ownTagCount, 'tag')} will be removed too.` : '';
+  const requestWarning =
+    pendingRequestCount > 0 ? ` ${formatCount(pendingRequestCount, 'waiting request')} will be dropped.` : '';
+  const consequence = isOnlyMember
+    ? `You're the only member, so the next person to scan the unit's QR code will control the door.${requestWarning}`
+    : "To come back, you'll need the administrator's approval.";
+  return {
+    isAllowed: true,
+    title: `Leave ${unit.label}?`,
+    message: `You won't be able to open the door.${tagWarning}\n\n${consequence}`,
+  };
 }

@@ -5,20 +5,18 @@ import { refreshResource } from '../../api/query-client';
 import { useApiForm } from '../../api/use-api-form';
 import { Button } from '../../components/button';
 import { FormField } from '../../components/form-field';
-import { FormScreen } from '../../components/form-screen';
-import { goBack } from '../../components/header';
-import { showToast } from '../../components/toast-store';
+import { FormScreen, useCloseForm } from '../../components/form-screen';
 import type { MembershipProps } from '../units/unit-scope';
 
 export function RenameUnitScreen({ membership: { unit } }: MembershipProps): ReactNode {
+  const closeForm = useCloseForm();
   const { form, submitForm, submitButtonProps, formStatus } = useApiForm({
     schema: renameUnitRequestSchema,
     defaultValues: { label: unit.label },
     mutationFn: (body) => callRoute(routes.renameUnit, { params: { unitId: unit.id }, body }),
     onSuccess: async () => {
       await refreshResource(unit.id, 'me');
-      showToast({ tone: 'success', message: 'Unit renamed.' });
-      goBack();
+      closeForm('Unit renamed.');
     },
   });
 

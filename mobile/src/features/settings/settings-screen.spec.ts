@@ -31,6 +31,16 @@ it('changes the display name', async () => {
   expect(screen.queryByText('Rename unit')).toBeNull();
 });
 
+it('stays on Settings when a save ends after its screen was left', async () => {
+  const { user } = await renderSettings();
+  fakeApi.setHandler('updateMe', () => new Promise((resolve) => setTimeout(resolve, 1_000, { user })));
+  for (const name of [/Ada Novak/, 'Save', 'Back']) await pressButton(name);
+  await advanceTime(1_000);
+
+  expect(screen.getByText('Name saved.')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
 it('lets the admin rename the unit', async () => {
   const { unit } = (await renderSettings('admin')).memberships[0];
   fakeApi.setHandler('renameUnit', ({ body }) => ({

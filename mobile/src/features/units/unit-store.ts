@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { onSessionEnd } from '../../api/session-store';
-import { dismissToast, useToastStore } from '../../components/toast-store';
+import { dismissRetryToast } from '../../components/toast-store';
 import type { LostAccess } from './lost-access';
 
 interface UnitState {
@@ -32,7 +32,7 @@ export function isUnitSelected(unitId: string): boolean {
 export function selectUnit(unitId: string): void {
   if (isUnitSelected(unitId)) return;
   // A toast's Retry belongs to the previous unit, and would look as if it acted on this one.
-  if (useToastStore.getState().toast?.onRetry) dismissToast();
+  dismissRetryToast();
   useUnitStore.setState({ selectedUnitId: unitId });
 }
 
