@@ -1,0 +1,37 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { AppText } from '../../components/app-text';
+import { Icon } from '../../components/icon';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
+
+interface CollapsibleHeadingProps {
+  title: string;
+  isExpanded: boolean;
+  onChange: (isExpanded: boolean) => void;
+}
+
+export function CollapsibleHeading({ title, isExpanded, onChange }: CollapsibleHeadingProps): ReactNode {
+  return (
+    <TouchableRipple role="button" aria-expanded={isExpanded} onPress={() => onChange(!isExpanded)}>
+      <View style={styles.heading}>
+        <AppText variant="label" color="textSecondary">
+          {title}
+        </AppText>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.medium,
+  },
+});

@@ -1,0 +1,27 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/app-text';
+import { Icon } from '../../components/icon';
+import { SPACING, type Tone } from '../../theme';
+
+interface StatusLineProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  text: string;
+}
+
+export function StatusLine({ icon, tone = 'textSecondary', text }: StatusLineProps): ReactNode {
+  return (
+    <View style={styles.line}>
+      <Icon icon={icon} color={tone} size={16} />
+      <AppText variant={tone === 'textSecondary' ? 'caption' : 'label'} color={tone}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small, maxWidth: '100%' },
+});

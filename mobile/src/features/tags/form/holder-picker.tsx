@@ -1,0 +1,84 @@
+import type { Member } from '@foyerkey/protocol';
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import Check from 'lucide-react-native/icons/check';
+import User from 'lucide-react-native/icons/user';
+import UserX from 'lucide-react-native/icons/user-x';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../../components/icon';
+import { ListRow } from '../../../components/list-row';
+import { SearchField } from '../../../components/search-field';
+import { QueryFallback } from '../../../components/states';
+import { SPACING, useTheme } from '../../../theme';
+import { formatApartment } from '../../members/apartment-number';
+import { searchMembers } from '../../members/member-directory';
+import { NoMatches } from '../../members/no-matches';
+import { useMemberDirectory } from '../../members/use-member-directory';
+import { SheetHeader } from '../sheet/sheet-page';
+import { SheetTextInput } from '../sheet/sheet-text-input';
+import type { Holder } from './tag-fields';
+
+interface HolderPickerProps {
+  unitId: string;
+  selectedHolder: Holder | null;
+  onSelect: (holder: Holder | null) => void;
+  onBack: () => void;
+}
+
+export function HolderPicker({ unitId, selectedHolder, onSelect, onBack }: HolderPickerProps): ReactNode {
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const query = useMemberDirectory(unitId);
+  const [searchText, setSearchText] = useState('');
+
+  function renderOption(holder: Holder | null): ReactElement {
+    const isSelected = holder?.userId === selectedHolder?.userId;
+    return (
+      <TouchableRipple role="radio" aria-checked={isSelected} onPress={() => onSelect(holder)}>
+        <ListRow
+          icon={holder ? User : UserX}
+          tone={isSelected ? 'primary' : 'textSecondary'}
+          title={holder?.displayName ?? 'No holder'}
+          subtitle={holder ? formatApartment(holder.apartmentNumber) : 'A spare or shared tag'}
+          trailing={isSelected && <Icon icon={Check} color="primary" />}
+        />
+      </TouchableRipple>
+    );
+  }
+
+  const holders = searchMembers(query.data?.approved ?? [], searchText).map(
+    ({ userId, displayName, apartmentNumber }: Member): Holder => ({ userId, displayName, apartmentNumber }),
+  );
+  const loadedFooter = holders.length === 0 ? <NoMatches /> : null;
+  return (
+    <BottomSheetFlatList<Holder | null>
+      data={searchText ? holders : [null, ...holders]}
+      keyExtractor={(holder) => holder?.userId ?? 'none'}
+      renderItem={({ item }) => renderOption(item)}
+      keyboardShouldPersistTaps="handled"
+      stickyHeaderIndices={[0]}
+      ListHeaderComponent={
+        <View style={[styles.header, { backgroundColor: colors.surface }]}>
+          <SheetHeader title="Choose holder" onBack={onBack} />
+          <SearchField
+            label="Search holders"
+            placeholder="Name or apartment"
+            inputComponent={SheetTextInput}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+      }
+      ListFooterComponent={query.data ? loadedFooter : <QueryFallback query={query} />}
+      // The sheet is as tall as its content, and must not resize with each search result.
+      contentContainerStyle={{ minHeight: height, paddingBottom: insets.bottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.medium, paddingBottom: SPACING.small },
+});

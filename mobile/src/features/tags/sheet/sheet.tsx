@@ -1,0 +1,76 @@
+import { type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
+import { type ReactNode, use, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { ContentOffsetContext } from '../../../components/app-frame';
+import { dismissToast } from '../../../components/toast-store';
+import { SPACING } from '../../../theme';
+import { DiscardDialog } from './discard-dialog';
+import { SheetContext } from './sheet-context';
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './sheet-parts';
+
+interface SheetProps {
+  /** One `SheetPage` or sheet list at a time. It is rendered through a portal, so it must hold its own input state. */
+  children: ReactNode;
+  /** Called when the user closes the sheet, and not when it is unmounted. */
+  onClose: () => void;
+}
+
+/** A modal bottom sheet as tall as its content, shown while it is mounted. */
+export function Sheet({ children, onClose }: SheetProps): ReactNode {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    // Either would cover the sheet's buttons.
+    Keyboard.dismiss();
+    dismissToast();
+    modal?.present();
+    return () => {
+      Keyboard.dismiss();
+      modal?.dismiss();
+    };
+  }, []);
+
+  const requestClose = useCallback(
+    () => (hasUnsavedInput ? setIsConfirmingDiscard(true) : onClose()),
+    [hasUnsavedInput, onClose],
+  );
+  const controls = useMemo(() => ({ requestClose, setHasUnsavedInput }), [requestClose]);
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
+    [requestClose],
+  );
+
+  function discardInput(): void {
+    // The Retry of a failed save would submit the discarded input.
+    dismissToast();
+    onClose();
+  }
+
+  return (
+    <>
+      <BottomSheetModal
+        ref={modalRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={use(ContentOffsetContext) + SPACING.medium}
+        enablePanDownToClose={!hasUnsavedInput}
+        keyboardBlurBehavior="restore"
+        containerComponent={SheetContainer}
+        backdropComponent={renderBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        // Also fires after the exit animation of an unmounted sheet, whose ref is null.
+        onDismiss={() => modalRef.current && onClose()}
+      >
+        <SheetContext value={controls}>{children}</SheetContext>
+      </BottomSheetModal>
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={discardInput} onDismiss={() => setIsConfirmingDiscard(false)} />
+      )}
+    </>
+  );
+}
