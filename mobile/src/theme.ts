@@ -1,6 +1,7 @@
 import { DefaultTheme, type Theme as RouterTheme } from 'expo-router';
 import { type TextStyle, useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin does not map MD3DarkTheme or MD3LightTheme, so importing either bundles all of Paper.
+import { DefaultTheme as DefaultPaperTheme, type MD3Theme } from 'react-native-paper';
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 
 export const SPACING = { tiny: 4, small: 8, medium: 16, large: 24, huge: 40 } as const;
@@ -79,21 +80,21 @@ function createPaperColors(colors: Colors, inverseColors: Colors): MD3Theme['col
   };
 }
 
-function createTheme(paperBase: MD3Theme, colors: Colors, inverseColors: Colors): Theme {
+function createTheme(isDark: boolean, colors: Colors, inverseColors: Colors): Theme {
   const { primary, background, surface, textPrimary, border } = colors;
   return {
     colors,
-    paper: { ...paperBase, colors: createPaperColors(colors, inverseColors) },
+    paper: { ...DefaultPaperTheme, dark: isDark, colors: createPaperColors(colors, inverseColors) },
     router: {
       ...DefaultTheme,
-      dark: paperBase.dark,
+      dark: isDark,
       colors: { primary, background, card: surface, text: textPrimary, border, notification: primary },
     },
   };
 }
 
-const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS, DARK_COLORS);
-const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS, LIGHT_COLORS);
+const LIGHT_THEME = createTheme(false, LIGHT_COLORS, DARK_COLORS);
+const DARK_THEME = createTheme(true, DARK_COLORS, LIGHT_COLORS);
 
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;

@@ -1,4 +1,5 @@
 import { routes, SESSION_IDLE_TIMEOUT_MS } from '@foyerkey/protocol';
+import { issueResetCode } from '@foyerkey/server/features/accounts/reset-codes';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
 import { answerWithServerError } from './support/network';
@@ -87,6 +88,25 @@ test('signs out every other phone when the password changes', async ({ environme
   await expect(getHeading(page, 'Settings')).toBeVisible();
 });
 
+test("sets a new password with the operator's reset code", async ({ environment, resident, openPhone }) => {
+  const { resetCode } = await issueResetCode(environment, resident.id);
+  const page = await openPhone();
+  await pressButton(page, 'Forgot password?');
+  await fillFields(page, {
+    'Reset code': resetCode.toLowerCase(),
+    'E-mail': resident.email,
+    'New password': 'another password',
+  });
+  await checkScreen(page, 'forgot-password');
+  await pressButton(page, 'Back');
+  await pressDialogButton(page, 'Keep editing');
+  await pressButton(page, 'Set new password');
+  await expect(getToast(page)).toContainText('Password changed.');
+
+  await signIn(page, { ...resident, password: 'another password' });
+  await expect(getButton(page, 'Open door')).toBeEnabled();
+});
+
 test('saves a name through Retry after a 5xx, and renames the unit for every member', async ({
   building,
   resident,
@@ -123,7 +143,7 @@ test("warns the only member before leaving, and shows the next user none of the 
   const page = await openPhone(building.admin);
   await environment.enrolTag(building, '04A1B2C3', 'Blue fob', building.admin.id);
   await openSetting(page, 'Leave unit');
-  await expect(page.getByRole('dialog')).toContainText(/Your 1 tag will be removed.*next person to scan/);
+  await expect(page.getByRole('dialog')).toContainText(/Your 1 tag will be removed.*next person to scan/s);
   await checkScreen(page, 'leave-unit');
   await pressDialogButton(page, 'Leave unit');
   await expect(getHeading(page, 'Link device')).toBeVisible();

@@ -1,8 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
-import { Button } from './button';
-import { Dialog } from './dialog';
+import { DiscardDialog } from './discard-dialog';
 import { goBack, Header } from './header';
 import { Screen } from './screen';
 import { showToast } from './toast-store';
@@ -40,14 +39,7 @@ export function FormScreen({ title, formStatus, children }: FormScreenProps): Re
     <Screen header={<Header title={title} onBack={goBack} />}>
       {children}
       {blockedAction && (
-        <Dialog
-          title="Discard what you typed?"
-          message="It hasn't been saved."
-          onDismiss={() => setBlockedAction(null)}
-        >
-          <Button label="Discard" tone="error" onPress={() => navigation.dispatch(blockedAction)} />
-          <Button label="Keep editing" variant="text" tone="textSecondary" onPress={() => setBlockedAction(null)} />
-        </Dialog>
+        <DiscardDialog onDiscard={() => navigation.dispatch(blockedAction)} onDismiss={() => setBlockedAction(null)} />
       )}
     </Screen>
   );

@@ -14,7 +14,7 @@ import { describeEvent } from '../history/describe-event';
 import { useUnitSummary } from '../units/use-unit-summary';
 import { useIsWindowCompact } from './use-is-window-compact';
 
-const APPEARANCES: Record<DoorState, { icon: LucideIcon; color: keyof Colors; label: string }> = {
+export const DOOR_STATE_APPEARANCES: Record<DoorState, { icon: LucideIcon; color: keyof Colors; label: string }> = {
   closed: { icon: DoorClosed, color: 'textPrimary', label: 'Door closed' },
   open: { icon: DoorOpen, color: 'primary', label: 'Door open' },
   unknown: { icon: CircleQuestionMark, color: 'textSecondary', label: 'Door state unknown' },
@@ -33,7 +33,7 @@ interface DoorStatusProps {
 export function DoorStatus({ unitId, doorState }: DoorStatusProps): ReactNode {
   const summary = useUnitSummary(unitId).data;
   const isCompact = useIsWindowCompact();
-  const { icon, color, label } = APPEARANCES[doorState];
+  const { icon, color, label } = DOOR_STATE_APPEARANCES[doorState];
   return (
     <View style={styles.status}>
       <View style={[styles.state, isCompact && styles.compactState]}>

@@ -1,30 +1,26 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useIsOnline } from '../../api/connectivity';
 import { Screen } from '../../components/screen';
 import { SPACING } from '../../theme';
 import { HomeAlertCards } from '../alerts/home-alert-cards';
 import type { MembershipProps } from '../units/unit-scope';
 import { UnitSelector } from '../units/unit-selector';
-import { useMe } from '../units/use-me';
 import { AdminCards } from './admin-cards';
 import { DoorStatus } from './door-status';
 import { OpenButton } from './open-button';
 import { UnitStatusLine } from './unit-status-line';
 import { useIsWindowCompact } from './use-is-window-compact';
+import { useUnitState } from './use-unit-state';
 
 export function HomeScreen({ membership }: MembershipProps): ReactNode {
   const { unit, role } = membership;
-  const { isError } = useMe();
-  // While polling fails, the last known state would pass for the current one.
-  const isStateCurrent = useIsOnline() && !isError;
-  const connection = unit.online ? 'online' : 'offline';
+  const { connection, doorState } = useUnitState(unit);
   // A toast never covers the button: it shows below it where there is room, and above it otherwise.
   const isCompact = useIsWindowCompact();
   const button = <OpenButton membership={membership} />;
   const header = (
     <UnitSelector membership={membership}>
-      <UnitStatusLine connection={isStateCurrent ? connection : 'unknown'} membershipRole={role} />
+      <UnitStatusLine connection={connection} membershipRole={role} />
     </UnitSelector>
   );
   return (
@@ -32,7 +28,7 @@ export function HomeScreen({ membership }: MembershipProps): ReactNode {
       <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <HomeAlertCards membership={membership} />
         {role === 'admin' && <AdminCards membership={membership} />}
-        <DoorStatus unitId={unit.id} doorState={(isStateCurrent && unit.doorState) || 'unknown'} />
+        <DoorStatus unitId={unit.id} doorState={doorState} />
       </ScrollView>
       {!isCompact && <View style={styles.buttonAboveToast}>{button}</View>}
     </Screen>

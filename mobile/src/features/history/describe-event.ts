@@ -22,7 +22,7 @@ export interface EventDescription {
   sentence: string;
 }
 
-const APPEARANCES: Record<EventType, Omit<EventDescription, 'sentence'>> = {
+export const EVENT_APPEARANCES: Record<EventType, Omit<EventDescription, 'sentence'>> = {
   remote_open: { icon: Smartphone, tone: 'success', title: 'Opened by phone' },
   tag_open: { icon: Nfc, tone: 'success', title: 'Opened by tag' },
   tag_denied: { icon: Ban, tone: 'primary', title: 'Tag denied' },
@@ -72,7 +72,7 @@ function formatSentence({ type, actorName, subjectName, tagLabel, meta }: DoorEv
 }
 
 export function describeEvent(event: DoorEvent): EventDescription {
-  const appearance = APPEARANCES[event.type];
+  const appearance = EVENT_APPEARANCES[event.type];
   const hasLeft = event.type === 'member_removed' && event.meta.isSelfInitiated;
   return { ...appearance, title: hasLeft ? 'Member left' : appearance.title, sentence: formatSentence(event) };
 }
