@@ -1,4 +1,4 @@
 import { registerApp } from '@foyerkey/mobile/src/register-app';
-import { FakePushService } from './fake-push-service';
+import { installFakePushService } from './fake-push-service';
 
-registerApp({ pushService: new FakePushService() });
+registerApp({ pushService: installFakePushService() });
