@@ -16,7 +16,8 @@ export interface ProxiedBuilding extends TestBuilding {
   pushToken: string;
 }
 
-const UNIT_TIMER_SPEED_FACTOR = 5;
+/** Keeps the idle timeout (15 s) above an open's timeout, or the unit would reconnect before a late command arrived. */
+const UNIT_TIMER_SPEED_FACTOR = 3;
 
 /** Heartbeats, resends and reconnects come sooner, which shortens a run. Uptime, and so every deadline, stays real. */
 const unitClock: Clock = {
