@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { type DoorEvent, type EventPage, type EventType, errorResponseSchema, routes } from '@foyerkey/protocol';
+import type { Clock } from '@foyerkey/server/clock';
+import type { Context } from '@foyerkey/server/context';
 import type { PushPayload } from '@foyerkey/server/features/alerts/push-sender';
+import { createLogger } from '@foyerkey/server/logger';
+import { openContext } from '@foyerkey/server/open-context';
 import type { RunningServer } from '@foyerkey/server/start-server';
-import { test as baseTest } from 'vitest';
+import { test as baseTest, onTestFinished } from 'vitest';
 import type { RawResponse } from '../api-client';
 import { waitUntil } from '../wait-until';
 import { connectUnit, type UnitSocketClient } from './socket-client';
@@ -77,4 +81,20 @@ export async function drainPushes(environment: TestEnvironment, token: string): 
     async () => (await environment.query('select from graphile_worker.jobs')).length === 0,
   );
   return environment.pushSender.listPayloads(token);
+}
+
+/** Returns the collaborators of a feature, as another process would have them, until the test ends. */
+export async function openTestContext(
+  environment: TestEnvironment,
+  clock: Clock = environment.clock,
+): Promise<Context> {
+  const { databaseUrl, pushSender } = environment;
+  const { context, closeContext } = await openContext({
+    databaseUrl,
+    pushSender,
+    clock,
+    logger: createLogger('silent'),
+  });
+  onTestFinished(closeContext);
+  return context;
 }

@@ -65,7 +65,7 @@ let testPasswordHash: Promise<string> | undefined;
 function getTestPasswordHash(): Promise<string> {
   if (!testPasswordHash) {
     const hasher = new PasswordHasher();
-    testPasswordHash = hasher.hashPassword(TEST_PASSWORD).finally(() => hasher.stop());
+    testPasswordHash = hasher.hashPassword('localhost', TEST_PASSWORD).finally(() => hasher.stop());
   }
   return testPasswordHash;
 }

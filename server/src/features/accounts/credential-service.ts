@@ -39,7 +39,7 @@ export class CredentialService {
     { displayName, email, password }: RouteBody<Routes['registerUser']>,
   ): Promise<SessionResponse> {
     await this.#addressRequests.countAttempt(address);
-    const passwordHash = await this.hasher.hashPassword(password);
+    const passwordHash = await this.hasher.hashPassword(address, password);
     return runTransaction(this.context, async (context) => {
       const [user] = await context.transaction
         .insert(users)
@@ -52,16 +52,12 @@ export class CredentialService {
   }
 
   async logIn(address: string, { email, password }: RouteBody<Routes['logIn']>): Promise<SessionResponse> {
-    const isVerifiedUser = await this.#verifyPassword(address, email, password);
+    const userCondition = await this.#verifyPassword(address, email, password);
     const response =
-      isVerifiedUser &&
+      userCondition &&
       (await runTransaction(this.context, async (context) => {
         // The lock makes a concurrent password change either refuse this sign-in or revoke its session.
-        const [user] = await context.transaction
-          .select({ id: users.id })
-          .from(users)
-          .where(isVerifiedUser)
-          .for('share');
+        const [user] = await context.transaction.select({ id: users.id }).from(users).where(userCondition).for('share');
         return user && startSession(context, user.id);
       }));
     if (!response) throw new ApiError('invalid_credentials', 'email and password match no account');
@@ -74,9 +70,9 @@ export class CredentialService {
     { currentPassword, password }: RouteBody<Routes['changePassword']>,
   ): Promise<void> {
     const { email } = await getUser(this.context.database, session.userId);
-    const isVerifiedUser = await this.#verifyPassword(address, email, currentPassword);
+    const userCondition = await this.#verifyPassword(address, email, currentPassword);
     const isChanged =
-      isVerifiedUser && (await this.#replacePassword(isVerifiedUser, password, ne(sessions.id, session.id)));
+      userCondition && (await this.#replacePassword(address, userCondition, password, ne(sessions.id, session.id)));
     if (!isChanged) throw new ApiError('invalid_password', 'currentPassword is wrong');
   }
 
@@ -85,10 +81,10 @@ export class CredentialService {
     { email, resetCode, password }: RouteBody<Routes['resetPassword']>,
   ): Promise<void> {
     const guessKey = await this.#countGuess(this.#resetCodeGuesses, address, email);
-    const hasResetCode = matchResetCode(this.context.clock, email, resetCode);
+    const userCondition = matchResetCode(this.context.clock, email, resetCode);
     const isReset =
-      (await this.context.database.$count(users, hasResetCode)) > 0 &&
-      (await this.#replacePassword(hasResetCode, password));
+      (await this.context.database.$count(users, userCondition)) > 0 &&
+      (await this.#replacePassword(address, userCondition, password));
     if (!isReset) throw new ApiError('invalid_reset_code', 'resetCode is wrong, used or expired');
     // Someone who forgot the password has probably used up the attempts.
     await this.#passwordGuesses.resetAttempts(guessKey);
@@ -97,8 +93,10 @@ export class CredentialService {
   /** Counts before the check, so that parallel guesses are limited too. Returns the throttle's key. */
   async #countGuess(throttle: Throttle, address: string, email: string): Promise<string> {
     const guessKey = `${address} ${email}`;
-    await this.#addressRequests.countAttempt(address);
+    await this.#addressRequests.assertBelowLimit(address);
+    // An attempt that is refused here uses none of the allowance that the address's other users share.
     await throttle.countAttempt(guessKey);
+    await this.#addressRequests.countAttempt(address);
     return guessKey;
   }
 
@@ -106,14 +104,19 @@ export class CredentialService {
   async #verifyPassword(address: string, email: string, password: string): Promise<SQL | undefined> {
     const guessKey = await this.#countGuess(this.#passwordGuesses, address, email);
     const user = await findUserByEmail(this.context.database, email);
-    if (!(await this.hasher.verifyPassword(password, user?.passwordHash)) || !user) return undefined;
+    if (!(await this.hasher.verifyPassword(address, password, user?.passwordHash)) || !user) return undefined;
     await this.#passwordGuesses.resetAttempts(guessKey);
     return and(eq(users.id, user.id), eq(users.passwordHash, user.passwordHash));
   }
 
   /** Returns false when no user matches `userCondition` any more. */
-  async #replacePassword(userCondition: SQL, password: string, revokedSessions?: SQL): Promise<boolean> {
-    const passwordHash = await this.hasher.hashPassword(password);
+  async #replacePassword(
+    address: string,
+    userCondition: SQL,
+    password: string,
+    revokedSessions?: SQL,
+  ): Promise<boolean> {
+    const passwordHash = await this.hasher.hashPassword(address, password);
     return runTransaction(this.context, async (context) => {
       const [user] = await context.transaction
         .update(users)

@@ -114,7 +114,9 @@ test('10 wrong passwords block that account at that address alone, and forwarded
   expect(await getOutcome(logIn(environment.serverUrl, await environment.createUser()))).toBe('200');
 
   const { url } = await environment.startServer({ env: { TRUSTED_PROXY_COUNT: '1' } });
-  expect(await getOutcome(logIn(url, user, { 'x-forwarded-for': '192.0.2.99, 127.0.0.1' }))).toBe('429 rate_limited');
+  expect(await getOutcome(logIn(url, user, { 'x-forwarded-for': '192.0.2.99, 127.0.0.1:50123' }))).toBe(
+    '429 rate_limited',
+  );
   expect(await getOutcome(logIn(url, user, { 'x-forwarded-for': '127.0.0.1, 192.0.2.99' }))).toBe('200');
 });
 
@@ -127,18 +129,23 @@ test('one address gets 1,000 credential requests in 10 minutes, and an IPv6 /64 
       body: { email: `flat${index}@example.com`, resetCode: 'X', password: 'new password' },
       headers: { 'x-forwarded-for': `2001:db8::${index}` },
     });
-  for (let start = 0; start < 999; start += 9)
+  // 10 attempts for one account count. Later ones are refused for their account, and use none of the address's allowance.
+  for (let count = 0; count < 30; count++) await sendAttempt(0);
+  for (let start = 0; start < 990; start += 9)
     await Promise.all(Array.from({ length: 9 }, (_, offset) => sendAttempt(start + offset)));
   const user = await environment.createUser();
   expect(await getOutcome(logIn(url, user, { 'x-forwarded-for': '2001:db8::a' }))).toBe('200');
-  expect(await getOutcome(logIn(url, user, { 'x-forwarded-for': '2001:db8::b' }))).toBe('429 rate_limited');
+  expect(await getOutcome(logIn(url, user, { 'x-forwarded-for': '[2001:db8::b]:50123' }))).toBe('429 rate_limited');
   expect(await getOutcome(logIn(url, user, { 'x-forwarded-for': '2001:db8:0:1::b' }))).toBe('200');
 });
 
-test('the hashing queue refuses work beyond its bound, and recovers', async () => {
-  const hasher = new PasswordHasher(2);
-  const results = await Promise.allSettled(['a', 'b', 'c'].map((password) => hasher.hashPassword(password)));
-  expect(results[2].reason).toMatchObject({ code: 'service_unavailable' });
-  expect(await hasher.verifyPassword('b', results[1].value)).toBe(true);
+test("the hashing queue is bounded, and one address neither fills it nor delays another's turn", async () => {
+  const hasher = new PasswordHasher({ threadCount: 1, capacity: 8 });
+  const finishedAddresses = [];
+  const hashFor = (address) => hasher.hashPassword(address, 'password').then(() => finishedAddresses.push(address));
+  const results = await Promise.allSettled([...'AAAAAB'].map(hashFor));
+  expect(results[4].reason).toMatchObject({ code: 'service_unavailable' });
+  await hashFor('A');
+  expect(finishedAddresses.join('')).toBe('ABAAAA');
   await hasher.stop();
 });

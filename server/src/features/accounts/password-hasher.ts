@@ -1,38 +1,51 @@
 import { createHmac } from 'node:crypto';
 import { availableParallelism } from 'node:os';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { Piscina } from 'piscina';
 import { ApiError } from '../../api-error';
 
 const BCRYPT_COST = 12;
-const MAX_THREAD_COUNT = 4;
-const MAX_PENDING_HASH_COUNT = 200;
 const THREAD_IDLE_TIMEOUT_MS = 30_000;
 
-/** bcrypt reads only 72 bytes, so it gets a 44-byte digest of the whole password. NFC makes keyboards agree. */
+interface HasherOptions {
+  threadCount: number;
+  /** The bound of the queue. One address gets at most half of what the others leave free. */
+  capacity: number;
+}
+
+const DEFAULT_OPTIONS: HasherOptions = {
+  threadCount: Math.min(4, Math.max(1, availableParallelism() - 1)),
+  capacity: 400,
+};
+
+/** bcrypt reads only 72 bytes, so it gets a 44-byte digest of the whole password, in one Unicode normalization form. */
 function digestPassword(password: string): string {
   return createHmac('sha256', 'foyerkey-password').update(password.normalize('NFC')).digest('base64');
 }
 
-/** Runs bcrypt on worker threads, behind a bounded queue. */
+/** Runs bcrypt on worker threads, behind a bounded queue that client addresses share in turn. */
 export class PasswordHasher {
-  readonly #pool = new Piscina({
-    filename: new URL('./password-worker.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: Math.min(MAX_THREAD_COUNT, Math.max(1, availableParallelism() - 1)),
-    idleTimeout: THREAD_IDLE_TIMEOUT_MS,
-  });
+  readonly #pool: Piscina;
+  readonly #queueByAddress = new Map<string, { runLimited: LimitFunction; pendingCount: number }>();
   #pendingCount = 0;
 
-  constructor(private readonly maxPendingCount: number = MAX_PENDING_HASH_COUNT) {}
+  constructor(private readonly options: HasherOptions = DEFAULT_OPTIONS) {
+    this.#pool = new Piscina({
+      filename: new URL('./password-worker.js', import.meta.url).href,
+      minThreads: 0,
+      maxThreads: options.threadCount,
+      idleTimeout: THREAD_IDLE_TIMEOUT_MS,
+    });
+  }
 
-  hashPassword(password: string): Promise<string> {
-    return this.#runTask('hashDigest', { digest: digestPassword(password), cost: BCRYPT_COST });
+  hashPassword(address: string, password: string): Promise<string> {
+    return this.#runTask(address, 'hashDigest', { digest: digestPassword(password), cost: BCRYPT_COST });
   }
 
   /** Without a `passwordHash` it takes as long and returns false, so timing does not reveal whether an account exists. */
-  async verifyPassword(password: string, passwordHash: string | undefined): Promise<boolean> {
-    if (passwordHash) return this.#runTask('verifyDigest', { digest: digestPassword(password), passwordHash });
-    await this.hashPassword(password);
+  async verifyPassword(address: string, password: string, passwordHash: string | undefined): Promise<boolean> {
+    if (passwordHash) return this.#runTask(address, 'verifyDigest', { digest: digestPassword(password), passwordHash });
+    await this.hashPassword(address, password);
     return false;
   }
 
@@ -40,18 +53,23 @@ export class PasswordHasher {
     return this.#pool.destroy();
   }
 
-  async #runTask<Result>(name: string, task: object): Promise<Result> {
-    if (this.#pendingCount >= this.maxPendingCount) {
-      throw new ApiError(
-        'service_unavailable',
-        `the password hashing queue is full (${this.maxPendingCount} requests)`,
-      );
+  async #runTask<Result>(address: string, name: string, task: object): Promise<Result> {
+    const queue = this.#queueByAddress.get(address) ?? {
+      runLimited: pLimit(this.options.threadCount),
+      pendingCount: 0,
+    };
+    if (this.#pendingCount + queue.pendingCount >= this.options.capacity) {
+      throw new ApiError('service_unavailable', `the password hashing queue is full (${this.#pendingCount} requests)`);
     }
+    this.#queueByAddress.set(address, queue);
+    queue.pendingCount += 1;
     this.#pendingCount += 1;
     try {
-      return await this.#pool.run(task, { name });
+      return await queue.runLimited(() => this.#pool.run(task, { name }));
     } finally {
+      queue.pendingCount -= 1;
       this.#pendingCount -= 1;
+      if (queue.pendingCount === 0) this.#queueByAddress.delete(address);
     }
   }
 }
