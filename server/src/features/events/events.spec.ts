@@ -4,6 +4,8 @@ import { connectUnit } from '@foyerkey/dev/testing/socket-client';
 import { routes } from '@foyerkey/protocol';
 import { expect } from 'vitest';
 import { getTimestamp } from '../../clock';
+import { runDatabaseTransaction } from '../../database/database';
+import { listEvents } from './list-events';
 
 test('paging neither skips nor repeats when events share a timestamp or arrive meanwhile', async ({
   environment,
@@ -90,4 +92,29 @@ test('an event whose uid has another length is still stored, masked', async ({ b
   expect(await listHistory(building)).toMatchObject([
     { maskedUid: '••••••••••••••••1829', tagLabel: null, actorName: null },
   ]);
+});
+
+test("a page of a unit with far more events than the average reads only that page's rows", async ({
+  environment,
+  params,
+}) => {
+  await environment.query(`
+    insert into door_units (serial, claim_secret_hash, unit_key_hash, label, tag_list_hash) select n, '', '', '', '' from generate_series(1, 300) as n;
+    insert into events (unit_id, type, occurred_at)
+      select id, 'tag_open', now() - n * interval '1 s' from door_units,
+        generate_series(1, case when id = '${params.unitId}' then 5000 else 150 end) as n order by md5(id::text || n);
+    analyze`);
+  const readRowCount = await runDatabaseTransaction(environment.database, async (transaction) => {
+    await transaction.$client.query('set local plan_cache_mode = force_generic_plan');
+    const countReadRows = async () =>
+      (
+        await transaction.$client.query(
+          "select (seq_tup_read + idx_tup_fetch)::int as count from pg_stat_xact_user_tables where relname = 'events'",
+        )
+      ).rows[0].count;
+    const initialCount = await countReadRows();
+    for (const filter of ['all', 'opens']) await listEvents(transaction, params.unitId, filter);
+    return (await countReadRows()) - initialCount;
+  });
+  expect(readRowCount).toBe(2 * 51);
 });

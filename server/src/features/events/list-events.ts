@@ -40,7 +40,10 @@ function decodeCursor(cursor: string): EventPosition {
   return { occurredAt: new Date(data[0]).toISOString(), sequence: data[1] };
 }
 
-/** Selects the `limit` events before a position, newest first. */
+/**
+ * Selects the `limit` events before a position, newest first. The limit is a subquery because, given a constant above
+ * its estimate for an average unit, the planner sorts all of a unit's events instead of following the index.
+ */
 function defineRangeStatement(filter: EventFilter, limit: number): PreparedStatement<EventRange, EventRow[]> {
   return defineStatement(
     `select_events_${filter}_${limit}`,
@@ -48,7 +51,7 @@ function defineRangeStatement(filter: EventFilter, limit: number): PreparedState
       select ${EVENT_COLUMNS}, events.sequence::float8 from events
       where ${isInHistory(unitId)} and ${matchEventFilter(filter)}
         and (events.occurred_at, events.sequence) < (${occurredAt}, ${sequence})
-      order by events.occurred_at desc, events.sequence desc limit ${sql.raw(String(limit))}`,
+      order by events.occurred_at desc, events.sequence desc limit (select ${sql.raw(String(limit))})`,
   );
 }
 
