@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
 import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pLimit, { type LimitFunction } from 'p-limit';
 import pg from 'pg';
 import { DEADLOCK_DETECTED, getSqlState, isDatabaseUnavailable, throwQueryError } from './query-errors';
 import { parseDatabaseTimestamp } from './timestamp';
@@ -12,6 +13,8 @@ export type Executor = Database | Transaction;
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 const POOL_SIZE = 10;
+/** Transactions can wait for locks, so they never get the whole pool. An open needs none. */
+const MAX_TRANSACTION_COUNT = 6;
 const CONNECT_TIMEOUT_MS = 2_500;
 const STATEMENT_TIMEOUT_MS = 3_500;
 /** Enforced by the client, for a server that has stopped answering. */
@@ -46,6 +49,8 @@ export function openDatabase(databaseUrl: string, poolSize: number = POOL_SIZE):
   const pool = new pg.Pool({
     ...getConnectionOptions(databaseUrl),
     max: poolSize,
+    // Only in this mode does pg close a connection whose query timed out. Otherwise it could return to the pool, stuck.
+    pipeline: true,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
@@ -58,11 +63,8 @@ export function openDatabase(databaseUrl: string, poolSize: number = POOL_SIZE):
 /** One executor per connection, so that its prepared queries are built once. */
 const transactionByClient = new WeakMap<pg.PoolClient, Transaction>();
 
-/**
- * Runs `callback` in a transaction, again after a deadlock. Drizzle's own `transaction` is not used, since it leaks
- * the pooled connection when BEGIN fails and returns a timed-out one to the pool.
- */
-export async function runDatabaseTransaction<Result>(
+/** Drizzle's own `transaction` is not used, since it leaks the pooled connection when BEGIN fails. */
+async function attemptTransaction<Result>(
   database: Database,
   callback: (transaction: Transaction) => Promise<Result>,
   retryCount = 0,
@@ -86,8 +88,25 @@ export async function runDatabaseTransaction<Result>(
         )),
     );
     if (getSqlState(error) !== DEADLOCK_DETECTED || retryCount === MAX_DEADLOCK_RETRY_COUNT) throw error;
-    return runDatabaseTransaction(database, callback, retryCount + 1);
+    return attemptTransaction(database, callback, retryCount + 1);
   }
+}
+
+const limiterByDatabase = new WeakMap<Database, LimitFunction>();
+
+/** Runs `callback` in a transaction, and again after a deadlock. */
+export function runDatabaseTransaction<Result>(
+  database: Database,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const runLimited = limiterByDatabase.get(database) ?? pLimit(MAX_TRANSACTION_COUNT);
+  limiterByDatabase.set(database, runLimited);
+  const deadlineMs = performance.now() + CONNECT_TIMEOUT_MS;
+  return runLimited(() => {
+    if (performance.now() > deadlineMs)
+      throwQueryError(new Error(`no transaction could start within ${CONNECT_TIMEOUT_MS} ms`));
+    return attemptTransaction(database, callback);
+  });
 }
 
 /** Returns the row of a statement that always yields one. */
