@@ -14,6 +14,8 @@ CREATE TABLE "commands" (
 	"status" "command_status" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
+	"not_after" timestamp (3) with time zone,
+	"stored_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	"sent_at" timestamp (3) with time zone,
 	"completed_at" timestamp (3) with time zone,
 	"has_result" boolean DEFAULT false NOT NULL,

@@ -90,7 +90,7 @@ export class AppChannel {
       else if (webSocket.readyState === webSocket.OPEN)
         this.#addConnection({ webSocket, session, connectedAtMs: this.context.clock.getTimeMs() });
     } catch (error) {
-      // 4401 would sign the user out because the database is away.
+      // Not 4401, which would sign the user out while the database is unavailable.
       webSocket.close(TRY_AGAIN_CLOSE_CODE);
       throw error;
     }

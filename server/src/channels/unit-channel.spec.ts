@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { getOutcome, listHistory, test } from '@foyerkey/dev/testing/server-fixtures';
-import { connectUnit, openUnitSocket } from '@foyerkey/dev/testing/socket-client';
+import { holdLock, waitForLockWaiters } from '@foyerkey/dev/testing/database-locks';
+import { getOutcome, listHistory, openTestContext, test } from '@foyerkey/dev/testing/server-fixtures';
+import { connectApp, connectUnit, openUnitSocket } from '@foyerkey/dev/testing/socket-client';
 import { routes } from '@foyerkey/protocol';
 import fc from 'fast-check';
 import { expect } from 'vitest';
+import { rotateUnitKey } from '../features/units/provision-unit';
 
 test('answers 401 to a wrong key, the claim secret and a malformed serial, and keeps the live connection', async ({
   environment,
@@ -163,4 +165,37 @@ test('a unit is online by its last heartbeat, whatever its socket does', async (
   nextConnection.webSocket.close();
   await nextConnection.closeCode;
   expect(await getUnit()).toMatchObject({ online: true, doorState: 'closed' });
+});
+
+test('a connection that races a key rotation is refused', async ({ environment, building, unit }) => {
+  const context = await openTestContext(environment);
+  const releaseLock = await holdLock(environment, 'select from unit_presence where unit_id = $1 for update', [
+    building.unitId,
+  ]);
+  const rotation = rotateUnitKey(context, building.unitId);
+  await waitForLockWaiters(environment, 1);
+  const connection = openUnitSocket(environment.serverUrl, building).catch((error) => error.message);
+  await waitForLockWaiters(environment, 2);
+
+  await releaseLock();
+  await rotation;
+  expect([await connection, await unit.closeCode]).toEqual([expect.stringContaining('401'), 4409]);
+});
+
+test('stopping waits for the result of an open that another process requested', async ({
+  environment,
+  building,
+  params,
+}) => {
+  building.simulator.stop();
+  const server = await environment.startServer();
+  const unit = await connectUnit(server.url, building);
+  const app = await connectApp(server.url, building.admin);
+  const response = building.admin.api.callRoute(routes.createCommand, { params, body: { kind: 'open' } });
+  const { commandId } = await unit.takeFrame({ kind: 'open' });
+  const stopping = server.stop();
+  await app.closeCode;
+  unit.sendFrame({ type: 'command_result', commandId, status: 'done' });
+  expect([(await response).command.status, await unit.closeCode]).toEqual(['done', 1001]);
+  await stopping;
 });

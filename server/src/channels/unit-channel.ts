@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import type { Socket } from 'node:net';
-import { codeSchema } from '@foyerkey/protocol';
+import { type Command, codeSchema } from '@foyerkey/protocol';
 import type { WebSocket } from 'ws';
 import type { Context } from '../context';
 import { dispatchQueuedCommands, republishCommands } from '../features/commands/dispatch-commands';
@@ -14,6 +14,7 @@ import {
 } from '../features/units/unit-connections';
 import { refuseUpgrade } from '../http/http-server';
 import type { BackgroundTasks } from '../runtime/background-tasks';
+import { waitForDrain } from '../runtime/wait-for-drain';
 import { SocketServer } from './socket-server';
 import { UnitConnection, type UnitServices } from './unit-connection';
 
@@ -23,6 +24,7 @@ export class UnitChannel {
   readonly #connectionByUnitId = new Map<string, UnitConnection>();
   readonly #authenticateUnit: UnitAuthenticator;
   readonly #services: UnitServices;
+  #isStopping = false;
 
   constructor(
     private readonly context: Context,
@@ -35,7 +37,7 @@ export class UnitChannel {
     bus.subscribe('command_sent', ({ command }) => this.#findReadyConnection(command.unitId)?.sendCommand(command));
     bus.subscribe('command_queued', ({ unitId }) => {
       const connection = this.#findReadyConnection(unitId);
-      return connection && dispatchQueuedCommands(context, connection.id);
+      return connection && !this.#isStopping && dispatchQueuedCommands(context, connection.id);
     });
     bus.subscribe('enrolment_cancelled', ({ unitId, commandId }) =>
       this.#findReadyConnection(unitId)?.cancelEnrolment(commandId),
@@ -57,14 +59,21 @@ export class UnitChannel {
 
   /** Delivers the commands and cancellations whose bus messages were lost. */
   catchUpCommands(): Promise<void> {
-    return republishCommands(
-      this.context,
-      [...this.#connectionByUnitId.values()].flatMap(({ enrolmentId }) => enrolmentId ?? []),
-    );
+    return republishCommands(this.context, this.#listOutstandingIds('enrol_tag'));
   }
 
-  stop(): Promise<void> {
-    return this.#socketServer.stop();
+  /** Waits for the results of sent opens, which another process may have requested. Queued ones go out after the reconnect. */
+  async stop(): Promise<void> {
+    this.#isStopping = true;
+    await waitForDrain(() => this.#listOutstandingIds('open').length);
+    await this.#socketServer.stop();
+  }
+
+  #listOutstandingIds(kind: Command['kind']): string[] {
+    const commands = [...this.#connectionByUnitId.values()].flatMap((connection) =>
+      connection.listOutstandingCommands(),
+    );
+    return commands.filter((command) => command.kind === kind).map(({ id }) => id);
   }
 
   async #acceptUnit(request: IncomingMessage, socket: Socket, head: Buffer): Promise<void> {

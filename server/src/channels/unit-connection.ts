@@ -37,10 +37,10 @@ const MAX_PENDING_FRAME_COUNT = 2 * MAX_REPORTS_IN_FLIGHT;
 
 /** One authenticated socket of a unit: turns its frames into calls to features, and commands into frames. */
 export class UnitConnection {
-  /** The enrolment that was last sent on this connection, until its cancellation is sent. */
-  enrolmentId: string | undefined;
   readonly tagSynchronizer: TagSynchronizer;
   readonly #uptime = new UptimeTracker();
+  /** The commands that were sent on this connection and have no stored result. */
+  #sentCommands: Command[] = [];
   readonly #storeEvent: (event: UnitEvent) => Promise<void>;
   readonly #cancelHelloTimer: CancelTimer;
   /** Set by `hello`. */
@@ -76,19 +76,28 @@ export class UnitConnection {
     this.webSocket.close(UNIT_CLOSE_CODES.replaced);
   }
 
-  sendCommand({ id: commandId, kind, expiresAt }: Command): void {
+  listOutstandingCommands(): Command[] {
+    return this.#sentCommands.filter(({ expiresAt }) => getRemainingMs(this.services.context.clock, expiresAt) > 0);
+  }
+
+  sendCommand(command: Command): void {
+    const { id: commandId, kind, expiresAt } = command;
     const { clock } = this.services.context;
     const uptimeMs = this.#uptime.estimateUptimeMs(clock.getMonotonicMs());
     if (uptimeMs === undefined || kind === 'sync_tags') return;
-    if (kind === 'enrol_tag') this.enrolmentId = commandId;
+    this.#sentCommands = [...this.listOutstandingCommands(), command];
     // The wall time is truncated to milliseconds, which overstates the remaining time by up to 1 ms.
     const deadlineUptimeMs = Math.floor(uptimeMs) + getRemainingMs(clock, expiresAt) - 1;
     this.#sendFrame({ type: 'command', commandId, kind, deadlineUptimeMs });
   }
 
   cancelEnrolment(commandId: string): void {
-    if (this.enrolmentId === commandId) this.enrolmentId = undefined;
+    this.#untrackCommand(commandId);
     this.#sendFrame({ type: 'cancel_command', commandId });
+  }
+
+  #untrackCommand(commandId: string): void {
+    this.#sentCommands = this.#sentCommands.filter(({ id }) => id !== commandId.toLowerCase());
   }
 
   #sendFrame(frame: ServerToUnitFrame): void {
@@ -96,7 +105,7 @@ export class UnitConnection {
   }
 
   async #receiveMessage(text: string | null): Promise<void> {
-    // A connection that was closed, for example after a key rotation, no longer speaks for the unit.
+    // A peer can ignore the close frame, for example after a key rotation, and go on sending.
     if (this.webSocket.readyState !== this.webSocket.OPEN) return;
     this.#pendingFrameCount += 1;
     if (this.#pendingFrameCount > MAX_PENDING_FRAME_COUNT) this.webSocket.pause();
@@ -114,6 +123,7 @@ export class UnitConnection {
         return this.#handleHeartbeat(frame);
       case 'command_result':
         await this.#storeResult(frame);
+        this.#untrackCommand(frame.commandId);
         return this.#sendFrame({ type: 'ack', reportId: frame.commandId });
       case 'event':
         await this.#storeEvent(parseUnitEvent(frame, this.services.context.clock.getTimeMs()));

@@ -111,7 +111,7 @@ export const doorUnits = pgTable('door_units', {
 /** Separate from door_units, so that heartbeats never wait for the lock of a membership or tag change. */
 export const unitPresence = pgTable('unit_presence', {
   unitId: referenceUnit().primaryKey(),
-  /** Counts the unit's connections. Only the connection with this number speaks for the unit. */
+  /** Counts the unit's connections. The connection with this number is the current one. */
   connectionNumber: integer().notNull().default(0),
   lastSeenAt: timestamp(),
   doorState: doorState().notNull().default('unknown'),
@@ -191,6 +191,9 @@ export const commands = pgTable(
     status: commandStatus().notNull(),
     createdAt: timestamp().notNull(),
     expiresAt: timestamp().notNull(),
+    notAfter: timestamp(),
+    /** By the database's own clock, so it is only compared with that clock. */
+    storedAt: timestamp().notNull().default(sql`clock_timestamp()`),
     sentAt: timestamp(),
     completedAt: timestamp(),
     /** Set by the unit's first result, which may arrive after expiry. */

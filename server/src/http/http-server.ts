@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type IncomingMessage, type Server, type ServerResponse, STATUS_CODES } from 'node:http';
+import { createServer, IncomingMessage, type Server, type ServerResponse, STATUS_CODES } from 'node:http';
 import { type AddressInfo, isIPv6, type Socket } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { OPEN_TIMEOUT_MS, SECOND_MS } from '@foyerkey/protocol';
+import { SECOND_MS } from '@foyerkey/protocol';
 import { getRequestListener } from '@hono/node-server';
 import type { Logger } from '../logger';
+import { waitForDrain } from '../runtime/wait-for-drain';
 import type { HttpApp } from './mount-route';
 
 export interface Channel {
@@ -14,12 +14,25 @@ export interface Channel {
 
 export const REQUEST_ID_HEADER = 'X-Request-Id';
 
-const DRAIN_TIMEOUT_MS = OPEN_TIMEOUT_MS + 2 * SECOND_MS;
-const DRAIN_POLL_INTERVAL_MS = 10;
 /** Lets a whole fleet of units reconnect at once. */
 const LISTEN_BACKLOG = 4_096;
 
+/** Node 20 hands every request with an Upgrade header to the 'upgrade' listener, also a client's optional offer of h2c. */
+class WebSocketOnlyMessage extends IncomingMessage {
+  // Declared only: the base constructor calls the setter before a field would be initialized.
+  declare private isUpgradeOffered: boolean;
+
+  get upgrade(): boolean {
+    return this.isUpgradeOffered && this.headers.upgrade?.toLowerCase() === 'websocket';
+  }
+
+  set upgrade(isOffered: boolean) {
+    this.isUpgradeOffered = isOffered;
+  }
+}
+
 const SERVER_OPTIONS = {
+  IncomingMessage: WebSocketOnlyMessage,
   headersTimeout: 10 * SECOND_MS,
   requestTimeout: 15 * SECOND_MS,
   connectionsCheckingInterval: 5 * SECOND_MS,
@@ -58,7 +71,7 @@ export function refuseUpgrade(socket: Socket, status: number): void {
 
 /** The listening socket: gives each response its id, default headers and log line, and drains requests at shutdown. */
 export class HttpServer {
-  readonly #server: Server;
+  readonly #server: Server<typeof WebSocketOnlyMessage>;
   #activeRequestCount = 0;
 
   constructor(
@@ -90,8 +103,7 @@ export class HttpServer {
   /** Stops accepting connections, and waits for the requests in flight. */
   async stop(): Promise<void> {
     this.#server.close();
-    const deadlineMs = performance.now() + DRAIN_TIMEOUT_MS;
-    while (this.#activeRequestCount > 0 && performance.now() < deadlineMs) await sleep(DRAIN_POLL_INTERVAL_MS);
+    await waitForDrain(() => this.#activeRequestCount);
     this.#server.closeAllConnections();
   }
 

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from '@foyerkey/dev/testing/server-fixtures';
@@ -125,4 +127,12 @@ test('malformed bodies, ids and cursors get an error response, never a 500', { t
   expect((await building.admin.api.callRoute(routes.listTags, { params: building })).tags).toMatchObject([
     { label: 'Untouched fob' },
   ]);
+});
+
+test('a request that offers an upgrade to HTTP/2 is served as HTTP/1.1', async ({ environment }) => {
+  const [response] = await once(
+    get(`${environment.serverUrl}/health`, { headers: { connection: 'Upgrade', upgrade: 'h2c' } }),
+    'response',
+  );
+  expect(response.resume().statusCode).toBe(200);
 });

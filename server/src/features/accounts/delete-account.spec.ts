@@ -1,4 +1,5 @@
 import { ApiClient } from '@foyerkey/dev/api-client';
+import { holdLock, waitForLockWaiters } from '@foyerkey/dev/testing/database-locks';
 import { getOutcome, listHistory, registerPhone, test } from '@foyerkey/dev/testing/server-fixtures';
 import { routes } from '@foyerkey/protocol';
 import { expect } from 'vitest';
@@ -89,4 +90,12 @@ test('deleting the only member leaves the unit unclaimed', async ({ environment,
   expect((await nextUser.api.callRoute(routes.getMe)).memberships).toMatchObject([
     { role: 'admin', status: 'approved' },
   ]);
+});
+
+test("a request that races its user's deletion gets 404", async ({ environment, building, params }) => {
+  const commitDeletion = await holdLock(environment, 'delete from users where id = $1', [building.admin.id]);
+  const response = building.admin.api.sendRequest(routes.createCommand, { params, body: { kind: 'enrol_tag' } });
+  await waitForLockWaiters(environment, 1);
+  await commitDeletion();
+  expect(await getOutcome(response)).toBe('404 not_found');
 });

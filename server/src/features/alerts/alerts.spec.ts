@@ -147,3 +147,20 @@ test('without a gateway an alert still reaches open apps', async ({ environment,
   expect((await admin.api.callRoute(routes.getMe)).pushStatus).toBe('no_gateway');
   expect(await getOutcome(admin.api.sendRequest(routes.sendTestAlert, { params }))).toBe('409 push_unavailable');
 });
+
+test('an alert is not merged into a window of the unclaimed unit, nor into one dated in the future', async ({
+  environment,
+  building,
+  unit,
+}) => {
+  await building.admin.api.callRoute(routes.deleteMembership, { params: building.admin });
+  await unit.sendEvent('unauthorised_entry');
+  const token = await registerPhone(await environment.claimUnit(building));
+  await unit.sendEvent('unauthorised_entry');
+  expect(await drainPushes(environment, token)).toHaveLength(1);
+  await environment.query("update push_windows set opened_at = opened_at + interval '2 hours' where unit_id = $1", [
+    building.unitId,
+  ]);
+  await unit.sendEvent('unauthorised_entry');
+  expect(await drainPushes(environment, token)).toHaveLength(2);
+});

@@ -4,6 +4,7 @@ import { getTimestamp } from '../../clock';
 import type { TransactionContext } from '../../context';
 import { getOnlyRow } from '../../database/database';
 import { defineStatement } from '../../database/prepared-statements';
+import { isWindowClosed } from '../../database/sql-fragments';
 import { getPushAudience, type PushAudience, selectAudienceSessions } from './push-audience';
 import { PUSH_TASK_NAME, type PushJob } from './push-job';
 
@@ -21,12 +22,12 @@ interface PushWindow {
 }
 
 // The conflict locks the row even when it is not updated, so concurrent processes serialize on it.
-const openWindow = defineStatement<WindowRequest & { now: string; closedBefore: string }, unknown>(
+const openWindow = defineStatement<WindowRequest & { now: string }, unknown>(
   'open_push_window',
-  ({ unitId, mergeKey, eventId, now, closedBefore }) => sql`
+  ({ unitId, mergeKey, eventId, now }) => sql`
     insert into push_windows (unit_id, merge_key, opened_at, event_id) values (${unitId}, ${mergeKey}, ${now}, ${eventId})
     on conflict (unit_id, merge_key) do update set opened_at = excluded.opened_at, event_id = excluded.event_id
-    where push_windows.opened_at <= ${closedBefore}
+    where ${isWindowClosed(sql`push_windows.opened_at`, ALERT_MERGE_WINDOW_MS, now)}
     returning true`,
 );
 
@@ -41,11 +42,7 @@ export async function joinPushWindow(
   { transaction, clock }: TransactionContext,
   request: WindowRequest,
 ): Promise<PushWindow> {
-  const openedRows = await openWindow(transaction, {
-    ...request,
-    now: getTimestamp(clock),
-    closedBefore: getTimestamp(clock, -ALERT_MERGE_WINDOW_MS),
-  });
+  const openedRows = await openWindow(transaction, { ...request, now: getTimestamp(clock) });
   if (openedRows.length > 0) return { isFirst: true, eventId: request.eventId };
   return { isFirst: false, ...getOnlyRow(await selectWindow(transaction, request)) };
 }

@@ -13,6 +13,7 @@ import { type Clock, getRemainingMs, getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import { defineStatement } from '../../database/prepared-statements';
 import { getSqlState, UNIQUE_VIOLATION } from '../../database/query-errors';
+import { isWindowClosed } from '../../database/sql-fragments';
 import { assertAccess } from '../memberships/unit-access';
 import { getOnlineThreshold, isUnitOnline } from '../units/unit-status';
 import { hasActiveStatus, selectCommandAccess } from './command-queries';
@@ -27,7 +28,8 @@ export interface CommandAttempt extends CommandRequest {
 
 interface InsertValues extends Pick<Command, 'id' | 'unitId' | 'kind' | 'requestedBy' | 'createdAt' | 'expiresAt'> {
   localConnectionNumber: number | undefined;
-  isInTime: boolean;
+  notAfterMs: number | undefined;
+  isBeforeNotAfter: boolean;
   onlineThreshold: string;
 }
 
@@ -39,27 +41,35 @@ interface InsertOutcome {
 }
 
 const TIMEOUT_MS_BY_KIND = { open: OPEN_TIMEOUT_MS, enrol_tag: ENROL_TIMEOUT_MS };
-const rateLimitInterval = sql.raw(`interval '${OPEN_RATE_LIMIT_MS} ms'`);
 
 // Every check, the rate limit and the insert are one statement, so a refused request changes nothing.
 const insertCommand = defineStatement<InsertValues, InsertOutcome>(
   'insert_command',
-  ({ id, unitId, kind, requestedBy, createdAt, expiresAt, localConnectionNumber, isInTime, onlineThreshold }) => sql`
+  ({
+    id,
+    unitId,
+    kind,
+    requestedBy,
+    createdAt,
+    expiresAt,
+    localConnectionNumber,
+    notAfterMs,
+    isBeforeNotAfter,
+    onlineThreshold,
+  }) => sql`
     with checks as (
       select ${selectCommandAccess(unitId, requestedBy, kind)} as "hasAccess", ${isUnitOnline(onlineThreshold)} as "isOnline",
         connection_number = ${localConnectionNumber} as is_local,
-        ${isInTime} and not exists (select from commands where id = ${id}) as is_new
+        ${isBeforeNotAfter} and not exists (select from commands where id = ${id}) as is_new
       from unit_presence where unit_id = ${unitId}
     ), rate_limit as (
-      -- A last open far in the future is ignored, so that a wall clock which was wrong locks nobody out.
       update users set last_open_at = ${createdAt} from checks
       where id = ${requestedBy} and ${kind} = 'open' and "hasAccess" and is_new and "isOnline"
-        and (last_open_at is null or last_open_at <= ${createdAt}::timestamptz - ${rateLimitInterval}
-          or last_open_at >= ${createdAt}::timestamptz + interval '1 minute')
+        and ${isWindowClosed(sql`last_open_at`, OPEN_RATE_LIMIT_MS, createdAt)}
       returning true
     ), inserted as (
-      insert into commands (id, unit_id, kind, requested_by, created_at, expires_at, status, sent_at)
-      select ${id}, ${unitId}, ${kind}, ${requestedBy}, ${createdAt}, ${expiresAt},
+      insert into commands (id, unit_id, kind, requested_by, created_at, expires_at, not_after, status, sent_at)
+      select ${id}, ${unitId}, ${kind}, ${requestedBy}, ${createdAt}, ${expiresAt}, to_timestamp(${notAfterMs}::float8 / 1000),
         case when is_local then 'sent'::command_status else 'queued' end, case when is_local then ${createdAt}::timestamptz end
       from checks
       where "hasAccess" and is_new and "isOnline" and case
@@ -71,7 +81,7 @@ const insertCommand = defineStatement<InsertValues, InsertOutcome>(
     select "hasAccess", "isOnline", (select status from inserted) from checks`,
 );
 
-function isBeforeDeadline(clock: Clock, { notAfter }: CommandRequest): boolean {
+function checkNotAfter(clock: Clock, { notAfter }: CommandRequest): boolean {
   return notAfter === undefined || getRemainingMs(clock, notAfter) >= 0;
 }
 
@@ -85,8 +95,12 @@ async function findRepeatedCommand(
   throw new ApiError('command_id_conflict', 'commandId belongs to a command of another user, unit or kind');
 }
 
-function createRefusal({ kind, notAfter }: CommandAttempt, isInTime: boolean, isOnline: boolean | undefined): ApiError {
-  if (!isInTime) return new ApiError('request_expired', `the request arrived after notAfter (${notAfter})`);
+function createRefusal(
+  { kind, notAfter }: CommandAttempt,
+  isBeforeNotAfter: boolean,
+  isOnline: boolean | undefined,
+): ApiError {
+  if (!isBeforeNotAfter) return new ApiError('request_expired', `the request arrived after notAfter (${notAfter})`);
   if (!isOnline)
     return new ApiError('unit_offline', `the unit sent no heartbeat in the last ${UNIT_OFFLINE_AFTER_MS} ms`);
   if (kind === 'enrol_tag') return new ApiError('enrolment_active', 'the unit already has an active enrolment');
@@ -97,14 +111,9 @@ function createRefusal({ kind, notAfter }: CommandAttempt, isInTime: boolean, is
 
 async function startCommand(context: Context, command: Command, request: CommandRequest): Promise<Command> {
   // After notAfter the app may have got a 404 for this command, and told the user that the door stays shut.
-  if (!isBeforeDeadline(context.clock, request)) {
-    return (
-      (await failCommand(context, {
-        commandId: command.id,
-        error: 'request_expired',
-        fromStatuses: [command.status],
-      })) ?? command
-    );
+  if (!checkNotAfter(context.clock, request)) {
+    const failure = { commandId: command.id, error: 'request_expired', fromStatuses: [command.status] } as const;
+    return (await failCommand(context, failure)) ?? command;
   }
   if (command.status === 'sent') context.bus.publishLocally({ type: 'command_sent', command });
   else context.bus.publish({ type: 'command_queued', unitId: command.unitId });
@@ -126,13 +135,14 @@ export async function createCommand(context: Context, attempt: CommandAttempt): 
     createdAt,
     expiresAt,
   };
-  const isInTime = isBeforeDeadline(clock, attempt);
+  const isBeforeNotAfter = checkNotAfter(clock, attempt);
   let outcome: InsertOutcome | undefined;
   try {
     [outcome] = await insertCommand(database, {
       ...fields,
       localConnectionNumber,
-      isInTime,
+      notAfterMs: attempt.notAfter ? Date.parse(attempt.notAfter) : undefined,
+      isBeforeNotAfter,
       onlineThreshold: getOnlineThreshold(clock),
     });
   } catch (error) {
@@ -149,6 +159,6 @@ export async function createCommand(context: Context, attempt: CommandAttempt): 
     );
   }
   const repeatedCommand = await findRepeatedCommand(context, attempt);
-  if (!repeatedCommand) throw createRefusal(attempt, isInTime, outcome?.isOnline);
+  if (!repeatedCommand) throw createRefusal(attempt, isBeforeNotAfter, outcome?.isOnline);
   return repeatedCommand;
 }

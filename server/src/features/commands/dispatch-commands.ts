@@ -12,12 +12,15 @@ const claimQueuedCommands = defineStatement<ConnectionId & { now: string }, Comm
   'claim_queued_commands',
   ({ unitId, connectionNumber, now }) => sql`
     update commands set (status, sent_at, error, completed_at) = (
-      select outcome.status, outcome.sent_at, outcome.error, outcome.completed_at
-      from (values
-        (true, 'sent'::command_status, ${now}::timestamptz, null, null),
-        (false, 'failed', null, 'forbidden', ${now}::timestamptz)
-      ) as outcome (is_permitted, status, sent_at, error, completed_at)
-      where outcome.is_permitted = ${isPermitted}
+      select case when failure is null then 'sent'::command_status else 'failed' end,
+        case when failure is null then ${now}::timestamptz end, failure, case when failure is not null then ${now}::timestamptz end
+      from (
+        select case
+          when not ${isPermitted} then 'forbidden'
+          -- An insert that was delayed past notAfter can commit after its process has stopped waiting for it.
+          when ${now}::timestamptz - (clock_timestamp() - stored_at) > not_after then 'request_expired'
+        end
+      ) as outcome (failure)
     )
     where unit_id = ${unitId} and status = 'queued' and expires_at > ${now} and ${isCurrentConnection(unitId, connectionNumber)}
     returning ${COMMAND_COLUMNS}`,

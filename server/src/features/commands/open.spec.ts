@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { holdLock, waitForLockWaiters } from '@foyerkey/dev/testing/database-locks';
 import { getOutcome, listHistory, test } from '@foyerkey/dev/testing/server-fixtures';
 import { connectUnit } from '@foyerkey/dev/testing/socket-client';
 import { routes } from '@foyerkey/protocol';
@@ -162,17 +163,46 @@ test('a queued open fails with forbidden when its requester is removed before it
 });
 
 test('an open whose insert commits after notAfter is not sent', async ({ environment, building, params }) => {
-  const lockingClient = await environment.database.$client.connect();
-  await lockingClient.query('begin');
-  await lockingClient.query('select from users where id = $1 for update', [building.admin.id]);
+  const releaseLock = await holdLock(environment, 'select from users where id = $1 for update', [building.admin.id]);
   const response = requestOpen(building.admin, params, { notAfter: getTimestamp(environment.clock, 5_000) });
-  await expect
-    .poll(() =>
-      environment.query("select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'"),
-    )
-    .toHaveLength(1);
+  await waitForLockWaiters(environment, 1);
   environment.clock.advanceTime(5_001);
-  lockingClient.release(true);
+  await releaseLock();
   expect((await response).body.command).toMatchObject({ status: 'failed', error: 'request_expired' });
   expect(building.simulator.record.commands).toEqual([]);
+});
+
+test.for([
+  [-1_000, 'failed'],
+  [60_000, 'done'],
+])(
+  'a queued open whose process is gone, stored with %i ms left until notAfter, ends %s',
+  async ([remainingMs, expectedStatus], { environment, building }) => {
+    await environment.query(
+      `insert into commands (unit_id, requested_by, kind, status, created_at, expires_at, not_after)
+      values ($1, $2, 'open', 'queued', $3, $4, $5)`,
+      [
+        building.unitId,
+        building.admin.id,
+        ...[0, 10_000, remainingMs].map((offsetMs) => getTimestamp(environment.clock, offsetMs)),
+      ],
+    );
+    await expect.poll(() => listStatuses(environment, building)).toEqual([expectedStatus]);
+  },
+);
+
+test('transactions that wait for a locked unit leave connections for opens', async ({
+  environment,
+  building,
+  params,
+}) => {
+  const { admin, unitId } = await environment.createBuilding({ isConnected: false });
+  const releaseLock = await holdLock(environment, 'select from door_units where id = $1 for no key update', [unitId]);
+  const renames = Array.from({ length: 15 }, () =>
+    getOutcome(admin.api.sendRequest(routes.renameUnit, { params: { unitId }, body: { label: 'Side door' } })),
+  );
+  await waitForLockWaiters(environment, 6);
+  expect(await getOutcome(requestOpen(building.admin, params))).toBe('200');
+  await releaseLock();
+  expect(await Promise.all(renames)).toEqual(Array(15).fill('200'));
 });

@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
 import { type Context, runTransaction, type TransactionContext } from '../../context';
 import { getOnlyRow } from '../../database/database';
-import { doorUnits, memberships } from '../../database/schema';
+import { doorUnits, memberships, pushWindows } from '../../database/schema';
 import { generateCode, hashSecret } from '../../secrets';
 import { lockUser } from '../accounts/user-queries';
 import { enqueuePushes, joinPushWindow } from '../alerts/enqueue-pushes';
@@ -49,6 +49,8 @@ async function createAdmin(
     .update(doorUnits)
     .set({ label, claimedAt: now, ...historyStart })
     .where(eq(doorUnits.id, unit.id));
+  // The new admin's first pushes must not merge with ones that they never received.
+  await context.transaction.delete(pushWindows).where(eq(pushWindows.unitId, unit.id));
   await upsertMembership(context, { ...request, role: 'admin', status: 'approved', decidedAt: now });
 }
 

@@ -3,7 +3,7 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { ApiError } from '../../api-error';
 import { type Context, runTransaction, type TransactionContext } from '../../context';
 import type { Transaction } from '../../database/database';
-import { doorUnits, memberships, pushWindows } from '../../database/schema';
+import { doorUnits, memberships } from '../../database/schema';
 import { recordEvents } from '../events/record-events';
 import { removeTags } from '../tags/remove-tags';
 import { flagHeldTags, flagUnclaimedTags } from '../tags/review-tags';
@@ -23,8 +23,6 @@ async function unclaimUnit(context: TransactionContext, unitId: string): Promise
     and(eq(memberships.unitId, unitId), inArray(memberships.status, ['pending', 'rejected'])),
   );
   await flagUnclaimedTags(context, unitId);
-  // An open window would swallow the next admin's first push.
-  await context.transaction.delete(pushWindows).where(eq(pushWindows.unitId, unitId));
 }
 
 /** Throws when one of `endingMemberships` is the admin of a unit that has other approved members. */

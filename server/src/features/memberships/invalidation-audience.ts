@@ -24,7 +24,7 @@ const selectAudiences = defineStatement<{ changes: string; sessionThreshold: str
     select "unitId", resource, json_agg(distinct sessions.id) as "sessionIds"
     from json_to_recordset(${changes}) as change ("unitId" uuid, resource text, "userId" uuid, "requiredRole" text)
     join sessions on ${isSessionActive(sessionThreshold)} and sessions.user_id = any(case
-      -- A user hears of a change to their own membership whatever its status, or they could not learn of a removal.
+      -- A change to a user's own membership is sent whatever its status, so that a removal reaches their app.
       when resource = 'me' and "userId" is not null then array["userId"]
       else array(
         select user_id from memberships

@@ -37,7 +37,8 @@ const storeEnrolmentResult = defineStatement<EnrolmentResult, Command>(
 
 /** A unit's own error text is not passed on, since it could quote the UID. */
 function getUnitError(error: string | undefined): CommandError {
-  return error === 'tag_uid_random' || error === 'tag_uid_unsupported' ? error : 'unit_error';
+  const knownErrors = ['tag_already_added', 'tag_uid_random', 'tag_uid_unsupported'] as const;
+  return knownErrors.find((knownError) => knownError === error) ?? 'unit_error';
 }
 
 /** Returns false when the frame is not the result of an enrolment that is still active on this unit. */

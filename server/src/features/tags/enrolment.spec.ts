@@ -40,6 +40,7 @@ test.for([
   [{ uid: '08A1B2C3' }, 'tag_uid_random'],
   [{ uid: '04A1B2C3D4E5F6071829' }, 'tag_uid_unsupported'],
   [{}, 'tag_uid_unsupported'],
+  [{ status: 'failed', error: 'tag_already_added' }, 'tag_already_added'],
   [{ status: 'failed', error: 'collision with 04A1B2C3' }, 'unit_error'],
 ])('the result %j fails the enrolment with %s', async ([result, error], { building, unit }) => {
   const firstCommandId = await startEnrolment(building, unit);

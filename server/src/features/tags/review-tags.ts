@@ -25,7 +25,8 @@ export function flagHeldTags(context: TransactionContext, unitId: string, holder
 }
 
 export async function flagUnclaimedTags(context: TransactionContext, unitId: string): Promise<void> {
-  // Earlier labels and holders must not appear in the next admin's History.
+  // The next admin must learn no earlier label, holder or admin.
   await context.transaction.delete(tagVersions).where(eq(tagVersions.unitId, unitId));
+  await context.transaction.update(tags).set({ createdBy: null }).where(eq(tags.unitId, unitId));
   await flagTags(context, unitId);
 }

@@ -54,9 +54,13 @@ test('the next admin of an unclaimed unit reviews its tags, and learns no earlie
 }) => {
   await environment.enrolTag(building, '04A1B2C3', 'Own fob', building.admin.id);
   await environment.enrolTag(building, 'ED0BA996', 'Spare');
+  building.simulator.presentTag('ED0BA996');
+  await building.simulator.waitUntilAcknowledged();
   await building.admin.api.callRoute(routes.deleteMembership, { params: building.admin });
   const admin = await environment.claimUnit(building);
-  await expect.poll(() => listTags(admin, params)).toMatchObject([{ label: 'Spare', needsReview: true }]);
+  await expect
+    .poll(() => listTags(admin, params))
+    .toMatchObject([{ label: 'Spare', needsReview: true, lastUsedAt: null, createdBy: null }]);
   environment.clock.advanceTime(2_000);
   building.simulator.presentTag('04A1B2C3');
   await expect

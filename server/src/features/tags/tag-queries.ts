@@ -27,8 +27,10 @@ function selectTagsWhere(condition: SQL): SQL {
         where memberships.user_id = tags.holder_user_id and memberships.unit_id = tags.unit_id) as "holderApartmentNumber",
       tags.sync_status as "syncStatus", tags.needs_review as "needsReview",
       tags.created_at as "createdAt", tags.created_by as "createdBy",
-      (select max(occurred_at) from events where events.tag_id = tags.id and events.type = 'tag_open') as "lastUsedAt"
-    from tags where ${condition} order by tags.created_at desc, tags.id`;
+      (select max(occurred_at) from events
+        where events.tag_id = tags.id and events.type = 'tag_open' and occurred_at >= history_starts_at) as "lastUsedAt"
+    from tags join door_units on door_units.id = tags.unit_id
+    where ${condition} order by tags.created_at desc, tags.id`;
 }
 
 const selectTags = defineStatement<{ unitId: string }, UnmaskedTag>('select_tags', ({ unitId }) =>

@@ -2,6 +2,7 @@ import { UNIT_OFFLINE_AFTER_MS } from '@foyerkey/protocol';
 import { sql } from 'drizzle-orm';
 import { type Clock, systemClock } from '../../clock';
 import { type Context, runTransaction } from '../../context';
+import { createInvalidations } from '../../database/message-bus';
 import { defineStatement } from '../../database/prepared-statements';
 import { raiseAlert } from '../alerts/raise-alert';
 import { recordEvents } from '../events/record-events';
@@ -59,7 +60,10 @@ export class OutageMonitor {
         context,
         outages.map((outage) => ({ ...outage, type: 'unit_offline' })),
       );
-      for (const alert of alerts) await raiseAlert(context, alert);
+      for (const alert of alerts) {
+        await raiseAlert(context, alert);
+        context.publishAfterCommit(...createInvalidations(alert.unitId, ['me']));
+      }
       return outages.length;
     });
     this.#lastSuccessAtMs = this.scheduleClock.getMonotonicMs();

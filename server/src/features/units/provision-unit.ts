@@ -64,6 +64,8 @@ export async function rotateClaimSecret(database: Database, unitId: string): Pro
 export function rotateUnitKey(context: Context, unitId: string): Promise<string> {
   return runTransaction(context, async ({ transaction, publishAfterCommit }) => {
     const unitKey = generateToken();
+    // This lock conflicts with the one that authentication takes, so no connection can start with the old key.
+    await transaction.select().from(doorUnits).where(eq(doorUnits.id, unitId)).for('update');
     // Replacement hardware has not confirmed the tag list.
     await transaction
       .update(doorUnits)

@@ -40,7 +40,7 @@ const numberConnections = defineStatement<
     with accepted as (
       select door_units.id as unit_id, request.position
       from unnest(${serials}::text[], ${unitKeyHashes}::text[]) with ordinality as request (serial, unit_key_hash, position)
-      join door_units using (serial, unit_key_hash)
+      join door_units using (serial, unit_key_hash) for key share of door_units
     ), locked as (
       select unit_id from unit_presence where unit_id = any(array(select unit_id from accepted)) order by unit_id for update
     ), numbered as (
