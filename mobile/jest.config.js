@@ -12,6 +12,8 @@ function createProject(platform) {
     },
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
+      // Metro takes this source. In the compiled file that Jest would take, Babel recognises no gesture worklets.
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
       '^lucide-react-native/icons/(.+)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/../dev/mobile/testing/set-up-modules.ts'],

@@ -146,6 +146,8 @@ test('frees the unit however the sheet is closed', async ({ building: { simulato
     () => page.keyboard.press('Escape'),
     () => page.touchscreen.tap(195, 40),
     () => dragFinger(getHeading(page, 'Add tag'), { x: 0, y: 320 }),
+    // The rest of this drag interrupts the exit animation.
+    () => dragFinger(getHeading(page, 'Add tag'), { x: 0, y: 60 }, () => page.keyboard.press('Escape')),
   ];
   for (const closeSheet of closeActions) {
     await pressButton(page, 'Add tag');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Command, DoorEvent, OwnMembership, UnitSummary, User } from '@foyerkey/protocol';
+import type { Command, DoorEvent, Member, OwnMembership, Tag, UnitSummary, User } from '@foyerkey/protocol';
 
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 export const UNIT_ID = '00000000-0000-4000-8000-000000000002';
@@ -90,6 +90,31 @@ export function createCommand(overrides: Partial<Command> = {}): Command {
     error: null,
     maskedUid: null,
     tagId: null,
+    ...overrides,
+  };
+}
+
+/** Another user's membership: an approved resident unless overridden. */
+export function createMember(displayName: string, overrides: Partial<Member> = {}): Member {
+  const { unit: _unit, ...membership } = createMembership({ userId: randomUUID() });
+  return { ...membership, displayName, email: 'member@example.com', ...overrides };
+}
+
+/** A synced tag, held by `holder` if given. */
+export function createTag(label: string, { holder, ...overrides }: Partial<Tag> & { holder?: Member } = {}): Tag {
+  return {
+    id: randomUUID(),
+    unitId: UNIT_ID,
+    maskedUid: '••••••C3',
+    label,
+    holderUserId: holder?.userId ?? null,
+    holderName: holder?.displayName ?? null,
+    holderApartmentNumber: holder?.apartmentNumber ?? null,
+    syncStatus: 'synced',
+    needsReview: false,
+    createdAt: getTimestamp(),
+    createdBy: USER_ID,
+    lastUsedAt: null,
     ...overrides,
   };
 }

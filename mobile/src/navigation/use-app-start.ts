@@ -3,10 +3,15 @@ import { useEffect, useState } from 'react';
 import { startConnectivityMonitor } from '../api/connectivity';
 import { restoreQueryCache, startQueryPersistence } from '../api/query-persistence';
 import { useSessionStore } from '../api/session-store';
+import { useEnrolmentStore } from '../features/tags/enrolment/enrolment-store';
 import { useUnitStore } from '../features/units/unit-store';
 
 async function restoreStoredState(): Promise<void> {
-  await Promise.all([useSessionStore.persist.rehydrate(), useUnitStore.persist.rehydrate()]);
+  await Promise.all([
+    useSessionStore.persist.rehydrate(),
+    useUnitStore.persist.rehydrate(),
+    useEnrolmentStore.persist.rehydrate(),
+  ]);
   await restoreQueryCache();
 }
 

@@ -39,8 +39,12 @@ export async function readNewTag(page: Page, building: TestBuilding, uid: string
   await presentTagToSheet(page, building, uid);
 }
 
-/** Drags a finger from the centre of `target` by `offset` points. */
-export async function dragFinger(target: Locator, offset: { x: number; y: number }): Promise<void> {
+/** Drags a finger from the centre of `target` by `offset` points, and calls `onMidpoint` halfway. */
+export async function dragFinger(
+  target: Locator,
+  offset: { x: number; y: number },
+  onMidpoint?: () => Promise<unknown>,
+): Promise<void> {
   const stepCount = 10;
   await target.tap({ trial: true });
   const { x, y, width, height } = await target.evaluate((element) => element.getBoundingClientRect().toJSON());
@@ -49,6 +53,7 @@ export async function dragFinger(target: Locator, offset: { x: number; y: number
     const progress = stepIndex / stepCount;
     const touchPoints = [{ x: x + width / 2 + offset.x * progress, y: y + height / 2 + offset.y * progress }];
     await session.send('Input.dispatchTouchEvent', { type: stepIndex ? 'touchMove' : 'touchStart', touchPoints });
+    if (progress === 0.5) await onMidpoint?.();
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

@@ -49,6 +49,19 @@ function listOverflowingTexts(page: Page): Promise<string[]> {
   );
 }
 
+/** A sheet is moved by script after each change of size, which a screenshot cannot fast-forward. */
+function waitForStableLayout(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    const readPositions = (): string =>
+      [...document.querySelectorAll('[role="heading"]')].map((heading) => heading.getBoundingClientRect().top).join();
+    for (let stableFrameCount = 0; stableFrameCount < 4;) {
+      const positions = readPositions();
+      await new Promise(requestAnimationFrame);
+      stableFrameCount = positions === readPositions() ? stableFrameCount + 1 : 0;
+    }
+  });
+}
+
 /**
  * Checks the current screen with axe in light and dark, and for text that leaves the screen at 320 points and at 200%
  * text size. With `SCREENSHOT_DIRECTORY` set, it saves each variant there as `<name>.<variant>.png`.
@@ -56,7 +69,7 @@ function listOverflowingTexts(page: Page): Promise<string[]> {
 export async function checkScreen(page: Page, name: string): Promise<void> {
   async function checkVariant(variant: string): Promise<void> {
     await expect.poll(() => listOverflowingTexts(page), `${name}.${variant}`).toEqual([]);
-    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+    await waitForStableLayout(page);
     const directory = process.env.SCREENSHOT_DIRECTORY;
     // Taking the screenshot also fast-forwards CSS transitions, whose intermediate colours would mislead axe.
     await page.screenshot({

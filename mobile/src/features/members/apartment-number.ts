@@ -1,12 +1,13 @@
 /** Words that people type before an apartment number, and that do not distinguish one from another. */
-const DESIGNATORS = new Set(['apartment', 'apt', 'appt', 'flat', 'no', 'nr', 'number', 'room', 'suite', 'unit']);
+const DESIGNATORS = new Set(['APARTMENT', 'APT', 'APPT', 'FLAT', 'NO', 'NR', 'NUMBER', 'ROOM', 'SUITE', 'UNIT']);
 const TOKEN_PATTERN = /\d+|[^\d\s\p{P}]+/gu;
 /** The digit count of a number's length prefix in a sort key; an apartment number has at most 200 characters. */
 const LENGTH_PREFIX_WIDTH = 3;
 
 /** Splits `text` into runs of digits and runs of other characters, without case, accents, spaces or punctuation. */
 export function tokenizeText(text: string): string[] {
-  return text.normalize('NFKD').toLowerCase().replace(/\p{M}/gu, '').match(TOKEN_PATTERN) ?? [];
+  // Upper case, because the lower case of a Greek sigma depends on its position in the word.
+  return text.normalize('NFKD').toUpperCase().replace(/\p{M}/gu, '').match(TOKEN_PATTERN) ?? [];
 }
 
 export function isDesignator(token: string): boolean {
@@ -23,7 +24,7 @@ function encodeToken(token: string): string {
 /** Returns a key that is equal for "12B", "12 b" and "Apt. 012-B", and that sorts naturally: 2, 10, 12B. */
 export function getApartmentKey(apartmentNumber: string): string {
   const tokens = tokenizeText(apartmentNumber).filter((token) => !isDesignator(token));
-  return tokens.map(encodeToken).join('') || apartmentNumber.toLowerCase();
+  return tokens.map(encodeToken).join('') || apartmentNumber.toUpperCase();
 }
 
 /** "Apartment 12B", or the text as typed when it has a designator of its own, as "Flat 3" does. */

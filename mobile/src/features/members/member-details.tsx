@@ -2,12 +2,12 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from '../../components/button-row';
+import { StatusLine } from '../../components/status-line';
+import { formatDayInSentence } from '../../format';
 import { SPACING } from '../../theme';
-import { ButtonRow } from './button-row';
-import { formatDayInSentence } from './format-phrases';
 import type { MemberProps } from './member-props';
 import { RemoveMemberButton } from './remove-member-button';
-import { StatusLine } from './status-line';
 import { TransferAdminButton } from './transfer-admin-button';
 
 export function MemberDetails({ member, unit }: MemberProps): ReactNode {

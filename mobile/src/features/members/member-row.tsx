@@ -3,11 +3,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, use, useRef } from 'react';
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon } from '../../components/icon';
 import { ListRow } from '../../components/list-row';
+import { RevealRowContext } from '../../components/searchable-list';
 import { useTheme } from '../../theme';
 import { ROLE_NAMES } from '../units/memberships';
 import type { MembershipProps } from '../units/unit-scope';
@@ -28,6 +29,10 @@ export const MemberRow = memo(function MemberRow({
   onExpand,
 }: MemberRowProps): ReactNode {
   const { colors } = useTheme();
+  const revealRow = use(RevealRowContext);
+  const rowRef = useRef<View>(null);
+  // False when an expanded row is merely mounted again by scrolling.
+  const shouldRevealRef = useRef(false);
   const subtitle = `${ROLE_NAMES[member.role]} · ${formatApartment(member.apartmentNumber)}`;
   if (member.role === 'admin') {
     const title = member.id === membership.id ? `${member.displayName} (you)` : member.displayName;
@@ -37,9 +42,25 @@ export const MemberRow = memo(function MemberRow({
       </View>
     );
   }
+
+  function toggleDetails(): void {
+    shouldRevealRef.current = !isExpanded;
+    onExpand(isExpanded ? null : member.id);
+  }
+
+  function handleLayout(): void {
+    if (shouldRevealRef.current && rowRef.current) revealRow(rowRef.current);
+    shouldRevealRef.current = false;
+  }
+
   return (
-    <View testID="member-row" style={isExpanded && { backgroundColor: colors.surface }}>
-      <TouchableRipple role="button" aria-expanded={isExpanded} onPress={() => onExpand(isExpanded ? null : member.id)}>
+    <View
+      ref={rowRef}
+      testID="member-row"
+      onLayout={handleLayout}
+      style={isExpanded && { backgroundColor: colors.surface }}
+    >
+      <TouchableRipple role="button" aria-expanded={isExpanded} onPress={toggleDetails}>
         <ListRow
           icon={User}
           tone="textSecondary"

@@ -2,16 +2,17 @@ import type { Member } from '@foyerkey/protocol';
 import { useIsFocused } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { CollapsibleHeading } from '../../components/collapsible-heading';
+import { ListHeader } from '../../components/list-header';
 import { Screen } from '../../components/screen';
+import { type ListSection, prepareSections, SearchableList } from '../../components/searchable-list';
 import { SectionHeading } from '../../components/section-heading';
 import { EmptyState } from '../../components/states';
 import type { MembershipProps } from '../units/unit-scope';
-import { CollapsibleHeading } from './collapsible-heading';
-import { ListHeader } from './list-header';
 import { createMemberDirectory, listOccupants, searchMembers } from './member-directory';
 import { MemberRow } from './member-row';
 import { RequestCard } from './request-card';
-import { type ListSection, prepareSections, SearchableList } from './searchable-list';
 import { useMemberDirectory } from './use-member-directory';
 import { useRequestDecision } from './use-request-decision';
 
@@ -72,8 +73,12 @@ export function MembersScreen({ membership }: MembershipProps): ReactNode {
         renderSectionHeader={({ section }) => renderHeading(section)}
         renderItem={({ item }) => renderMember(item)}
         ListFooterComponent={approved.length === 1 && pending.length === 0 && !searchText ? NoResidents : null}
-        ListFooterComponentStyle={{ flexGrow: 1 }}
+        ListFooterComponentStyle={styles.footer}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexGrow: 1 },
+});

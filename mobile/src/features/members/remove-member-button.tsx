@@ -22,7 +22,7 @@ async function fetchHeldTags({ unitId, userId }: Member): Promise<Tag[]> {
 function describeTagOutcome({ keepTags, tagCount }: Removal): string | undefined {
   if (tagCount === 0) return undefined;
   const tags = formatCount(tagCount, 'tag');
-  return keepTags ? `You have their ${tags} to review in Tags.` : `Tags lists their ${tags} until the door confirms.`;
+  return keepTags ? `Review their ${tags} in Tags.` : `Their ${tags} will stay in Tags until the door confirms.`;
 }
 
 export function RemoveMemberButton({ member, unit }: MemberProps): ReactNode {

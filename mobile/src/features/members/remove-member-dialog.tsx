@@ -10,10 +10,10 @@ import { RowGroup } from '../../components/card';
 import { ConfirmDialog } from '../../components/confirm-dialog';
 import { FactRow } from '../../components/fact-row';
 import { Icon } from '../../components/icon';
+import { StatusLine } from '../../components/status-line';
 import { formatCount } from '../../format';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import type { MemberProps } from './member-props';
-import { StatusLine } from './status-line';
 
 /** The dialog is not virtualised. */
 const MAX_LISTED_TAG_COUNT = 20;

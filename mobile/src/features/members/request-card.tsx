@@ -7,14 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import type { ApiMutation } from '../../api/use-api-mutation';
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
+import { ButtonRow } from '../../components/button-row';
 import { RowGroup } from '../../components/card';
 import { ListRow } from '../../components/list-row';
-import { formatDayAndTime, formatVerificationCode } from '../../format';
+import { StatusLine } from '../../components/status-line';
+import { formatDayAndTime, formatNames, formatVerificationCode } from '../../format';
 import { SPACING } from '../../theme';
 import { formatApartment } from './apartment-number';
-import { ButtonRow } from './button-row';
-import { formatNames } from './format-phrases';
-import { StatusLine } from './status-line';
 import type { RequestDecision } from './use-request-decision';
 
 function describeOccupants(occupants: Member[]): string {

@@ -1,8 +1,8 @@
 import { routes } from '@foyerkey/protocol';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { callRoute } from '../../api/client';
+import { getListPollIntervalMs } from '../../api/list-polling';
 import { getUnitQueryKey } from '../../api/query-keys';
-import { getListPollIntervalMs } from './list-polling';
 import { createMemberDirectory, type MemberDirectory } from './member-directory';
 
 export function useMemberDirectory(unitId: string, enabled = true): UseQueryResult<MemberDirectory> {

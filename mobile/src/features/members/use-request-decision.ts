@@ -2,10 +2,8 @@ import { type Member, routes } from '@foyerkey/protocol';
 import { callRoute } from '../../api/client';
 import { refreshResource } from '../../api/query-client';
 import { type ApiMutation, useApiMutation } from '../../api/use-api-mutation';
+import { waitForDoubleTapTimeout } from '../../components/double-tap';
 import { showToast } from '../../components/toast-store';
-
-/** The next request moves under the thumb, so the buttons stay disabled for longer than a double tap takes. */
-export const DECISION_COOLDOWN_MS = 500;
 
 const ROUTES_BY_STATUS = { approved: routes.approveMembership, rejected: routes.rejectMembership };
 
@@ -22,7 +20,7 @@ export function useRequestDecision(): ApiMutation<RequestDecision> {
       const detail = status === 'approved' ? 'They can open the door now.' : 'You can still approve them later.';
       showToast({ tone: 'success', message: `${request.displayName} ${status}.`, detail });
       await refreshResource(request.unitId, 'members');
-      await new Promise((resolve) => setTimeout(resolve, DECISION_COOLDOWN_MS));
+      await waitForDoubleTapTimeout();
     },
   });
 }

@@ -1,7 +1,6 @@
 import type { Tag } from '@foyerkey/protocol';
-import { formatTime } from '../../format';
+import { formatDayInSentence, formatNames, formatTime } from '../../format';
 import { formatApartment } from '../members/apartment-number';
-import { formatDayInSentence, formatNames } from '../members/format-phrases';
 import type { Holder } from './form/tag-fields';
 
 export function describeHolder(holder: Holder | null): string {

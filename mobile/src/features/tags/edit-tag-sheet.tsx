@@ -5,13 +5,13 @@ import { callRoute } from '../../api/client';
 import { refreshResource } from '../../api/query-client';
 import { useApiForm } from '../../api/use-api-form';
 import { Button } from '../../components/button';
+import { Sheet } from '../../components/sheet/sheet';
+import { useCloseGuard } from '../../components/sheet/sheet-context';
+import { StatusLine } from '../../components/status-line';
 import { showToast } from '../../components/toast-store';
-import { StatusLine } from '../members/status-line';
 import { describeLastUse } from './describe-tag';
 import { getHolder, TAG_FIELD_ERRORS, tagFieldsSchema } from './form/tag-fields';
 import { TagForm } from './form/tag-form';
-import { Sheet } from './sheet/sheet';
-import { useCloseGuard } from './sheet/sheet-context';
 
 interface EditTagSheetProps {
   tag: Tag;
@@ -27,7 +27,8 @@ function EditTagForm({ tag, onClose }: EditTagSheetProps): ReactNode {
     mutationFn: ({ label, holder }) =>
       callRoute(routes.updateTag, {
         params: { unitId, tagId: tag.id },
-        body: { label, holderUserId: holder?.userId ?? null },
+        // A tag with a holder is accounted for, which ends its review.
+        body: { label, holderUserId: holder?.userId ?? null, needsReview: holder ? false : undefined },
       }),
     onSuccess: async (_response, { label }) => {
       await refreshResource(unitId, 'tags');

@@ -5,16 +5,16 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { Divider, TouchableRipple } from 'react-native-paper';
+import type { ApiMutation } from '../../api/use-api-mutation';
 import { AppText } from '../../components/app-text';
 import { Button, IconButton } from '../../components/button';
+import { ButtonRow } from '../../components/button-row';
 import { ListRow } from '../../components/list-row';
+import { formatDayInSentence } from '../../format';
 import { MIN_TOUCH_SIZE, SPACING, useTheme } from '../../theme';
-import { ButtonRow } from '../members/button-row';
-import { formatDayInSentence } from '../members/format-phrases';
 import { describeHolder, describeLastUse } from './describe-tag';
 import { getHolder } from './form/tag-fields';
-import { KeepTagButton } from './keep-tag-button';
 import { SwipeToRemove } from './swipe-to-remove';
 
 const APPEARANCES_BY_SYNC_STATUS = {
@@ -28,6 +28,8 @@ interface TagRowProps {
   isDisabled: boolean;
   /** True while the request that removes this tag is in flight. */
   isRemoving: boolean;
+  /** Given only for a tag that needs review. */
+  retention?: ApiMutation<Tag>;
   onEdit: (tag: Tag) => void;
   onRemove: (tag: Tag) => void;
 }
@@ -52,7 +54,14 @@ function TagSummary({ tag }: Pick<TagRowProps, 'tag'>): ReactNode {
   );
 }
 
-export const TagRow = memo(function TagRow({ tag, isDisabled, isRemoving, onEdit, onRemove }: TagRowProps): ReactNode {
+export const TagRow = memo(function TagRow({
+  tag,
+  isDisabled,
+  isRemoving,
+  retention,
+  onEdit,
+  onRemove,
+}: TagRowProps): ReactNode {
   const { colors } = useTheme();
   if (tag.syncStatus === 'remove_pending') {
     return (
@@ -82,11 +91,18 @@ export const TagRow = memo(function TagRow({ tag, isDisabled, isRemoving, onEdit
           >
             <TagSummary tag={tag} />
           </TouchableRipple>
-          {!tag.needsReview && removeIcon}
+          {!retention && removeIcon}
         </View>
-        {tag.needsReview && (
+        {retention && (
           <ButtonRow style={styles.reviewButtons}>
-            <KeepTagButton tag={tag} />
+            <Button
+              label="Keep"
+              accessibilityLabel={`Keep ${tag.label}`}
+              variant="outlined"
+              isLoading={retention.pendingVariables?.id === tag.id}
+              isDisabled={retention.isDisabled}
+              onPress={() => retention.mutate(tag)}
+            />
             <Button
               {...removeProps}
               label="Remove"
@@ -101,6 +117,10 @@ export const TagRow = memo(function TagRow({ tag, isDisabled, isRemoving, onEdit
     </View>
   );
 });
+
+export function TagSeparator(): ReactNode {
+  return <Divider horizontalInset />;
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.tiny },

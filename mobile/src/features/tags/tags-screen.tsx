@@ -8,30 +8,32 @@ import { useIsOnline } from '../../api/connectivity';
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { ConfirmDialog } from '../../components/confirm-dialog';
+import { ListHeader } from '../../components/list-header';
 import { Screen } from '../../components/screen';
+import { type ListSection, prepareSections, SearchableList } from '../../components/searchable-list';
 import { SectionHeading } from '../../components/section-heading';
 import { EmptyState } from '../../components/states';
 import { SPACING } from '../../theme';
-import { ListHeader } from '../members/list-header';
-import { type ListSection, prepareSections, SearchableList } from '../members/searchable-list';
 import { createSearchFilter } from '../members/text-search';
 import type { MembershipProps } from '../units/unit-scope';
 import { EditTagSheet } from './edit-tag-sheet';
 import { EnrolmentSheet } from './enrolment/enrolment-sheet';
 import { startEnrolment } from './enrolment/enrolment-store';
 import { SyncNotice } from './sync-notice';
-import { TagRow } from './tag-row';
+import { TagRow, TagSeparator } from './tag-row';
 import { useTagList } from './use-tag-list';
-import { useTagRemoval } from './use-tag-removal';
+import { useTagRemoval, useTagRetention } from './use-tag-mutations';
 
 const searchTags = createSearchFilter<Tag>((tag) => [tag.label, tag.holderName, tag.holderApartmentNumber]);
 
-function groupTags(tags: Tag[]): ListSection<Tag>[] {
+function createSections(allTags: Tag[], searchText: string): ListSection<Tag>[] {
+  const tags = searchTags(allTags, searchText);
+  const listTitle = searchText ? 'Matching tags' : 'All tags';
   const reviewTags = tags.filter(({ needsReview }) => needsReview);
   const otherTags = tags.filter(({ needsReview }) => !needsReview);
   return prepareSections([
     { key: 'review', title: 'Tags to review', data: reviewTags },
-    { key: 'other', title: reviewTags.length > 0 ? 'Other tags' : 'Newest first', data: otherTags },
+    { key: 'other', title: reviewTags.length > 0 ? 'Other tags' : listTitle, data: otherTags },
   ]);
 }
 
@@ -53,6 +55,7 @@ export function TagsScreen({ membership: { unit } }: MembershipProps): ReactNode
   const isOnline = useIsOnline();
   const query = useTagList(unit.id, isFocused);
   const removal = useTagRemoval();
+  const retention = useTagRetention();
   const [searchText, setSearchText] = useState('');
   const [tagToEdit, setTagToEdit] = useState<Tag | null>(null);
   const [tagToRemove, setTagToRemove] = useState<Tag | null>(null);
@@ -62,6 +65,11 @@ export function TagsScreen({ membership: { unit } }: MembershipProps): ReactNode
     // A search would hide the new tag.
     setSearchText('');
     startEnrolment(unit.id);
+  }
+
+  function closeEditor(): void {
+    // A slow save can finish after its sheet was closed and another tag's opened.
+    setTagToEdit((currentTag) => (currentTag === tagToEdit ? null : currentTag));
   }
 
   return (
@@ -77,17 +85,19 @@ export function TagsScreen({ membership: { unit } }: MembershipProps): ReactNode
         searchPlaceholder="Label, holder or apartment"
         searchText={searchText}
         onSearch={setSearchText}
-        sections={groupTags(searchTags(tags, searchText))}
+        sections={createSections(tags, searchText)}
         renderSectionHeader={renderHeading}
         renderItem={({ item }) => (
           <TagRow
             tag={item}
             isDisabled={removal.isDisabled}
             isRemoving={item.id === removal.pendingVariables?.id}
+            retention={item.needsReview ? retention : undefined}
             onEdit={setTagToEdit}
             onRemove={setTagToRemove}
           />
         )}
+        ItemSeparatorComponent={TagSeparator}
         ListHeaderComponent={isSynced ? null : <SyncNotice tags={tags} />}
         emptyState={
           <EmptyState icon={Nfc} title="No tags yet — add one." message="Take a tag to the door, then tap Add tag." />
@@ -95,7 +105,7 @@ export function TagsScreen({ membership: { unit } }: MembershipProps): ReactNode
       />
       {/* A sheet is drawn above every screen, so it must give way when an alert is opened. */}
       {isFocused && <EnrolmentSheet unitId={unit.id} />}
-      {isFocused && tagToEdit && <EditTagSheet key={tagToEdit.id} tag={tagToEdit} onClose={() => setTagToEdit(null)} />}
+      {isFocused && tagToEdit && <EditTagSheet key={tagToEdit.id} tag={tagToEdit} onClose={closeEditor} />}
       {tagToRemove && (
         <ConfirmDialog
           title={`Remove ${tagToRemove.label}?`}

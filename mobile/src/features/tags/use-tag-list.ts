@@ -1,9 +1,9 @@
 import { type RouteResponse, type Routes, routes, type Tag } from '@foyerkey/protocol';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { callRoute } from '../../api/client';
+import { getListPollIntervalMs } from '../../api/list-polling';
 import { queryClient } from '../../api/query-client';
 import { getUnitQueryKey } from '../../api/query-keys';
-import { getListPollIntervalMs } from '../members/list-polling';
 
 export type TagList = RouteResponse<Routes['listTags']>;
 

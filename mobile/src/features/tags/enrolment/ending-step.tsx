@@ -2,10 +2,10 @@ import { type ComponentProps, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '../../../api/connectivity';
 import { Button } from '../../../components/button';
+import { SheetPage } from '../../../components/sheet/sheet-page';
 import { EmptyState } from '../../../components/states';
 import { dismissToast } from '../../../components/toast-store';
 import { useAnnouncement } from '../../../components/use-announcement';
-import { SheetPage } from '../sheet/sheet-page';
 
 interface EndingStepProps extends ComponentProps<typeof EmptyState> {
   actionLabel: string;

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { Sheet } from '../sheet/sheet';
+import { Sheet } from '../../../components/sheet/sheet';
 import { listActiveTags } from '../use-tag-list';
 import { describeFailure } from './describe-failure';
 import { EndingStep } from './ending-step';

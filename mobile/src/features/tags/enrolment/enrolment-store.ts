@@ -48,6 +48,7 @@ export const useEnrolmentStore = create<EnrolmentState>()(
     storage: createJSONStorage(() => AsyncStorage),
     partialize: ({ enrolment }) => ({ enrolment }),
     merge: mergeStoredState,
+    skipHydration: true,
   }),
 );
 

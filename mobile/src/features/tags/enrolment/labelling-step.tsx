@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { refreshResource } from '../../../api/query-client';
 import { useApiForm } from '../../../api/use-api-form';
 import { Button } from '../../../components/button';
-import { dismissToast, showToast } from '../../../components/toast-store';
+import { useCloseGuard } from '../../../components/sheet/sheet-context';
+import { StatusLine } from '../../../components/status-line';
+import { showToast } from '../../../components/toast-store';
 import { useAnnouncement } from '../../../components/use-announcement';
 import { SPACING } from '../../../theme';
-import { StatusLine } from '../../members/status-line';
 import { TAG_FIELD_ERRORS, tagFieldsSchema } from '../form/tag-fields';
 import { TagForm } from '../form/tag-form';
-import { useCloseGuard } from '../sheet/sheet-context';
 import { type Enrolment, finishEnrolment, updateEnrolment } from './enrolment-store';
 import { saveTag } from './save-tag';
 
@@ -35,8 +35,7 @@ export function LabellingStep({ enrolment, maskedUid }: LabellingStepProps): Rea
     onSuccess: (_result, fields) => {
       void refreshResource(unitId, 'tags');
       const isSheetOpen = finishEnrolment(enrolment, fields, shouldAddNextRef.current);
-      if (isSheetOpen) dismissToast();
-      else showToast({ tone: 'success', message: `${fields.label} saved.` });
+      if (!isSheetOpen) showToast({ tone: 'success', message: `${fields.label} saved.` });
     },
   });
   const { isLoading, isDisabled } = submitButtonProps;

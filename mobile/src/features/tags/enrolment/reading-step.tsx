@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../../api/connectivity';
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/button';
+import { SheetPage } from '../../../components/sheet/sheet-page';
+import { StatusLine } from '../../../components/status-line';
 import { useAnnouncement } from '../../../components/use-announcement';
 import { formatCount } from '../../../format';
 import { SPACING } from '../../../theme';
-import { StatusLine } from '../../members/status-line';
-import { SheetPage } from '../sheet/sheet-page';
 import { CountdownRing } from './countdown-ring';
 import { cancelEnrolment, type Enrolment } from './enrolment-store';
 

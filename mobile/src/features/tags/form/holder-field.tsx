@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { AppText } from '../../../components/app-text';
 import { Icon } from '../../../components/icon';
+import { StatusLine } from '../../../components/status-line';
 import { useAnnouncement } from '../../../components/use-announcement';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from '../../../theme';
-import { StatusLine } from '../../members/status-line';
 import { describeHolder } from '../describe-tag';
 import type { Holder } from './tag-fields';
 

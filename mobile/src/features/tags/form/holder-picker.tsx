@@ -9,15 +9,15 @@ import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/icon';
 import { ListRow } from '../../../components/list-row';
+import { NoMatches } from '../../../components/no-matches';
 import { SearchField } from '../../../components/search-field';
+import { SheetHeader } from '../../../components/sheet/sheet-page';
+import { SheetTextInput } from '../../../components/sheet/sheet-text-input';
 import { QueryFallback } from '../../../components/states';
 import { SPACING, useTheme } from '../../../theme';
 import { formatApartment } from '../../members/apartment-number';
 import { searchMembers } from '../../members/member-directory';
-import { NoMatches } from '../../members/no-matches';
 import { useMemberDirectory } from '../../members/use-member-directory';
-import { SheetHeader } from '../sheet/sheet-page';
-import { SheetTextInput } from '../sheet/sheet-text-input';
 import type { Holder } from './tag-fields';
 
 interface HolderPickerProps {

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/app-text';
-import { Icon } from '../../components/icon';
-import { SPACING, type Tone } from '../../theme';
+import { SPACING, type Tone } from '../theme';
+import { AppText } from './app-text';
+import { Icon } from './icon';
 
 interface StatusLineProps {
   icon: LucideIcon;

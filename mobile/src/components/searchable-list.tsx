@@ -1,14 +1,17 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { noop, type UseQueryResult } from '@tanstack/react-query';
+import { createContext, type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { SectionList, type SectionListProps, StyleSheet, View } from 'react-native';
-import { PullToRefresh } from '../../components/pull-to-refresh';
-import { SearchField } from '../../components/search-field';
-import { QueryFallback } from '../../components/states';
-import { SPACING } from '../../theme';
+import { SPACING } from '../theme';
 import { NoMatches } from './no-matches';
+import { PullToRefresh } from './pull-to-refresh';
+import { SearchField } from './search-field';
+import { QueryFallback } from './states';
 
 /** The number of viewport heights that stay mounted. */
 const WINDOW_SIZE = 7;
+
+/** Scrolls the enclosing list until `row` ends inside it, but never past the start of `row`. */
+export const RevealRowContext = createContext<(row: View) => void>(noop);
 
 export interface ListSection<Item> {
   key: string;
@@ -44,7 +47,18 @@ export function SearchableList<Item>({
   ...listProps
 }: SearchableListProps<Item>): ReactNode {
   const listRef = useRef<SectionList<Item, ListSection<Item>>>(null);
+  const viewportRef = useRef<View>(null);
+  const scrollOffsetRef = useRef(0);
   const loadedEmptyState = searchText ? <NoMatches /> : emptyState;
+
+  const revealRow = useCallback((row: View): void => {
+    viewportRef.current?.measureInWindow((_x, viewportY, _width, viewportHeight) =>
+      row.measureInWindow((_rowX, rowY, _rowWidth, rowHeight) => {
+        const distance = rowY - viewportY - Math.max(0, viewportHeight - rowHeight);
+        if (distance > 0) listRef.current?.getScrollResponder()?.scrollTo({ y: scrollOffsetRef.current + distance });
+      }),
+    );
+  }, []);
 
   function changeSearchText(text: string): void {
     listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
@@ -63,22 +77,30 @@ export function SearchableList<Item>({
           />
         </View>
       )}
-      <SectionList
-        {...listProps}
-        ref={listRef}
-        tabIndex={0}
-        windowSize={WINDOW_SIZE}
-        stickySectionHeadersEnabled={false}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-        ListEmptyComponent={query.data ? loadedEmptyState : <QueryFallback query={query} />}
-        contentContainerStyle={styles.list}
-      />
+      <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+        <RevealRowContext value={revealRow}>
+          <SectionList
+            {...listProps}
+            ref={listRef}
+            tabIndex={0}
+            windowSize={WINDOW_SIZE}
+            stickySectionHeadersEnabled={false}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+            ListEmptyComponent={query.data ? loadedEmptyState : <QueryFallback query={query} />}
+            onScroll={({ nativeEvent }) => {
+              scrollOffsetRef.current = nativeEvent.contentOffset.y;
+            }}
+            contentContainerStyle={styles.list}
+          />
+        </RevealRowContext>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.medium, paddingBottom: SPACING.small },
+  viewport: { flex: 1 },
   list: { flexGrow: 1, paddingBottom: SPACING.small },
 });

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../api/connectivity';
-import { Header } from '../../components/header';
+import { useIsOnline } from '../api/connectivity';
+import { Header } from './header';
 
 interface ListHeaderProps {
   title: string;

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { SPACING } from '../../theme';
+import { SPACING } from '../theme';
 
 interface ButtonRowProps {
   children: ReactNode;

@@ -1,12 +1,47 @@
 import { type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
-import { type ReactNode, use, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard } from 'react-native';
-import { ContentOffsetContext } from '../../../components/app-frame';
-import { dismissToast } from '../../../components/toast-store';
-import { SPACING } from '../../../theme';
-import { DiscardDialog } from './discard-dialog';
+import { create } from 'zustand';
+import { SPACING } from '../../theme';
+import { ContentOffsetContext } from '../app-frame';
+import { DiscardDialog } from '../discard-dialog';
+import { dismissRetryToast, dismissToast } from '../toast-store';
 import { SheetContext } from './sheet-context';
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './sheet-parts';
+
+const EXIT_TIMEOUT_MS = 500;
+
+/**
+ * Returns a container that disappears `EXIT_TIMEOUT_MS` after its owner unmounts. The library removes a sheet only when
+ * its exit animation completes, and a drag cancels that animation, which would leave the sheet over the app for good.
+ */
+function useExpiringContainer(): ComponentType<PropsWithChildren> {
+  const [useIsExpired] = useState(() => create(() => false));
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => {
+    // Fast Refresh runs the cleanup of a component that stays mounted.
+    clearTimeout(timerRef.current);
+    return () => {
+      timerRef.current = setTimeout(() => useIsExpired.setState(true), EXIT_TIMEOUT_MS);
+    };
+  }, [useIsExpired]);
+  return useCallback(
+    function ExpiringContainer({ children }: PropsWithChildren): ReactNode {
+      return useIsExpired() ? null : <SheetContainer>{children}</SheetContainer>;
+    },
+    [useIsExpired],
+  );
+}
 
 interface SheetProps {
   /** One `SheetPage` or sheet list at a time. It is rendered through a portal, so it must hold its own input state. */
@@ -18,6 +53,7 @@ interface SheetProps {
 /** A modal bottom sheet as tall as its content, shown while it is mounted. */
 export function Sheet({ children, onClose }: SheetProps): ReactNode {
   const modalRef = useRef<BottomSheetModal>(null);
+  const containerComponent = useExpiringContainer();
   const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -45,7 +81,7 @@ export function Sheet({ children, onClose }: SheetProps): ReactNode {
 
   function discardInput(): void {
     // The Retry of a failed save would submit the discarded input.
-    dismissToast();
+    dismissRetryToast();
     onClose();
   }
 
@@ -59,7 +95,7 @@ export function Sheet({ children, onClose }: SheetProps): ReactNode {
         topInset={use(ContentOffsetContext) + SPACING.medium}
         enablePanDownToClose={!hasUnsavedInput}
         keyboardBlurBehavior="restore"
-        containerComponent={SheetContainer}
+        containerComponent={containerComponent}
         backdropComponent={renderBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}

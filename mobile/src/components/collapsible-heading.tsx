@@ -3,9 +3,9 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { AppText } from '../../components/app-text';
-import { Icon } from '../../components/icon';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme';
+import { AppText } from './app-text';
+import { Icon } from './icon';
 
 interface CollapsibleHeadingProps {
   title: string;

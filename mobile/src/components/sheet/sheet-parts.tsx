@@ -3,15 +3,27 @@ import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorh
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
-import { RADIUS, SPACING, useTheme } from '../../../theme';
+import { RADIUS, SPACING, useTheme } from '../../theme';
 
 export const SHEET_TITLE_ID = 'sheet-title';
 /** `animatedIndex` runs from -1, closed, to 0, open. */
 const OPEN_INDEX_THRESHOLD = -0.01;
 
+/** Takes a hardware keyboard's focus from the control that opened the sheet. */
+function focusView(view: View | null): void {
+  view?.focus();
+}
+
 export function SheetContainer({ children }: PropsWithChildren): ReactNode {
   return (
-    <View role="dialog" aria-modal aria-labelledby={SHEET_TITLE_ID} style={StyleSheet.absoluteFill}>
+    <View
+      ref={focusView}
+      role="dialog"
+      aria-modal
+      aria-labelledby={SHEET_TITLE_ID}
+      tabIndex={-1}
+      style={styles.container}
+    >
       {children}
     </View>
   );
@@ -46,6 +58,7 @@ export function SheetHandle(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, outlineStyle: 'solid', outlineWidth: 0 },
   background: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   handle: {
     alignSelf: 'center',
