@@ -39,7 +39,7 @@ interface Fixtures {
   openPhone: (user?: Pick<TestUser, 'id' | 'sessionToken'>, options?: PhoneOptions) => Promise<Page>;
 }
 
-async function recordProblems(context: BrowserContext, serverUrl: string, problems: string[]): Promise<void> {
+export async function recordProblems(context: BrowserContext, serverUrl: string, problems: string[]): Promise<void> {
   context.on('weberror', (webError) => problems.push(`Page error: ${webError.error().stack}`));
   context.on('console', (message) => {
     const isProblem = ['error', 'warning'].includes(message.type()) && !FAILED_REQUEST_PATTERN.test(message.text());
