@@ -155,5 +155,8 @@ test('lists a pending unit beside an approved one, and starts on the approved on
   await expect(getButton(page, 'Open door')).toBeEnabled();
   await pressButton(page, 'Front door, change unit');
   await expect(getButton(page, /Garage/)).toContainText('Waiting for approval');
+  await expect(page.locator(':focus')).toContainText('Your units');
   await checkScreen(page, 'unit-selector');
+  await getButton(page, 'Close dialog').tap({ position: { x: 100, y: 100 } });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -31,17 +31,11 @@ export function Dialog({ title, message, children, onDismiss }: DialogProps): Re
           { paddingTop: insets.top + SPACING.huge, paddingBottom: insets.bottom + SPACING.small },
         ]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-        />
         <View
           onAccessibilityEscape={onDismiss}
           style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.border }]}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <View style={styles.lines}>
               <AppText role="heading" aria-level={2} variant="heading">
                 {title}
@@ -51,6 +45,13 @@ export function Dialog({ title, message, children, onDismiss }: DialogProps): Re
             {children}
           </ScrollView>
         </View>
+        {/* After the panel, so that focus starts at the panel's text. */}
+        <Pressable
+          role="button"
+          aria-label="Close dialog"
+          onPress={onDismiss}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        />
       </View>
     </Modal>
   );
@@ -59,6 +60,7 @@ export function Dialog({ title, message, children, onDismiss }: DialogProps): Re
 const styles = StyleSheet.create({
   container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: SPACING.small },
   panel: {
+    zIndex: 1,
     flexShrink: 1,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH - 2 * SPACING.small,

@@ -19,7 +19,7 @@ import { HistoryFooter } from './history-footer';
 import { useHistory } from './use-history';
 
 const EMPTY_MESSAGES: Record<EventFilter, string> = {
-  all: 'Everything that happens at the door will appear here.',
+  all: 'What happens at the door will appear here.',
   opens: 'Each opening by phone or tag will appear here.',
   denied: 'Tags that the door refuses will appear here.',
   alerts: 'Unauthorised entries, outages and a door left open will appear here.',
