@@ -10,6 +10,11 @@ import { Icon, IconCircle } from './icon';
 /** Below this window width per unit of font scale, the icon gives way so that words need not break. */
 const MIN_SCALED_WIDTH_FOR_ICON = 200;
 
+export function useHasRoomForIcon(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON;
+}
+
 interface ListRowProps {
   icon: LucideIcon;
   tone?: Tone;
@@ -38,10 +43,10 @@ export function ListRow({
   onPress,
   isDisabled,
 }: ListRowProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = useHasRoomForIcon();
   const content = (
     <View style={[styles.row, isDisabled && styles.disabled]}>
-      {width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON && <IconCircle icon={icon} tone={tone} />}
+      {hasRoomForIcon && <IconCircle icon={icon} tone={tone} />}
       <View style={styles.lines}>
         <View style={styles.titleLine}>
           <AppText variant="strong">{title}</AppText>

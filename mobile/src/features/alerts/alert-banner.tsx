@@ -6,6 +6,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { AppText } from '../../components/app-text';
 import { IconButton } from '../../components/button';
 import { Icon } from '../../components/icon';
+import { useHasRoomForIcon } from '../../components/list-row';
 import { formatDayAndTime } from '../../format';
 import { RADIUS, SPACING, useTheme } from '../../theme';
 import { EVENT_APPEARANCES } from '../history/describe-event';
@@ -17,6 +18,7 @@ import type { Banner } from './use-current-banner';
 export function AlertBanner(banner: Banner): ReactNode {
   const { type, unitId, eventId, unitLabel } = banner;
   const { colors } = useTheme();
+  const hasRoomForIcon = useHasRoomForIcon();
   const { occurredAt } = useAlertDetail(unitId, eventId).data?.event ?? banner;
   const { icon, title } = EVENT_APPEARANCES[type];
   return (
@@ -30,7 +32,7 @@ export function AlertBanner(banner: Banner): ReactNode {
         style={styles.target}
       >
         <View style={styles.content}>
-          <Icon icon={icon} color="onPrimary" size={28} />
+          {hasRoomForIcon && <Icon icon={icon} color="onPrimary" size={24} />}
           <View style={styles.lines}>
             <AppText variant="strong" color="onPrimary">
               {title}
@@ -59,9 +61,9 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.small + SPACING.tiny,
+    gap: SPACING.small,
     minHeight: 68,
-    paddingStart: SPACING.medium,
+    paddingStart: SPACING.small + SPACING.tiny,
     paddingVertical: SPACING.small,
   },
   lines: { flex: 1 },
