@@ -32,7 +32,7 @@ export class FakePushService implements PushService {
   readonly device = { platform: 'web', deviceName: 'FakePushService' } as const;
   /** May be changed at any time. */
   readonly options: FakePushOptions;
-  /** `receivedPushes` has one entry for each call of an `onReceive` handler. */
+  /** `receivedPushes` holds the pushes for which an `onReceive` handler fired. */
   readonly record = { registerCount: 0, promptCount: 0, receivedPushes: [] as PushData[] };
   readonly #receiveHandlers = new Set<PushHandler>();
   readonly #openHandlers = new Set<PushHandler>();
@@ -82,10 +82,8 @@ export class FakePushService implements PushService {
 
   /** A push arrives while the app is in the foreground. */
   receivePush(data: PushData): void {
-    for (const handler of this.#receiveHandlers) {
-      this.record.receivedPushes.push(data);
-      handler(data);
-    }
+    if (this.#receiveHandlers.size > 0) this.record.receivedPushes.push(data);
+    for (const handler of this.#receiveHandlers) handler(data);
   }
 
   /** The user taps a push. */
