@@ -21,7 +21,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_EXECUTABLE_PATH || which.sync('chromium'),
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--use-fake-device-for-media-stream'],
+      // lan.test is the test's own server under a name that browsers do not treat as a secure context.
+      args: [
+        '--host-resolver-rules=MAP lan.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+        '--use-fake-device-for-media-stream',
+      ],
     },
   },
 });

@@ -1,4 +1,5 @@
 import { DefaultTheme, type Theme as RouterTheme } from 'expo-router';
+import { createContext, use } from 'react';
 import { type TextStyle, useColorScheme } from 'react-native';
 // Paper's Babel plugin does not map MD3DarkTheme or MD3LightTheme, so importing either bundles all of Paper.
 import { DefaultTheme as DefaultPaperTheme, type MD3Theme } from 'react-native-paper';
@@ -96,6 +97,13 @@ function createTheme(isDark: boolean, colors: Colors, inverseColors: Colors): Th
 const LIGHT_THEME = createTheme(false, LIGHT_COLORS, DARK_COLORS);
 const DARK_THEME = createTheme(true, DARK_COLORS, LIGHT_COLORS);
 
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Subscribes to the system's setting. The root calls it once and provides the result as `ThemeContext`. */
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
 }

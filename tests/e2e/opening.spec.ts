@@ -196,3 +196,17 @@ test('ends in "unknown" when every request times out, and recovers at the first 
   await pressButton(page, 'Open door');
   await expectOneRelease(page, building);
 });
+
+test('opens on a plain-HTTP origin, where the browser withholds randomUUID and the camera', async ({
+  building,
+  resident,
+  openPhone,
+}) => {
+  const page = await openPhone(resident, { hostname: 'lan.test' });
+  expect(await page.evaluate(() => 'randomUUID' in crypto)).toBe(false);
+  await pressButton(page, 'Open door');
+  await expectOneRelease(page, building);
+
+  await page.goto('/link-another');
+  await expect(getText(page, "The camera didn't start")).toBeVisible();
+});

@@ -5,16 +5,23 @@ import { View } from 'react-native';
 import { describeError } from '../api/api-error';
 import { Button } from '../components/button';
 import { EmptyState } from '../components/states';
-import { useTheme } from '../theme';
+import { ThemeContext, useSystemTheme } from '../theme';
 
 /** Replaces the app after an error during rendering. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
-  const { colors } = useTheme();
+  const theme = useSystemTheme();
   return (
-    <View style={{ flex: 1, backgroundColor: colors.background }}>
-      <EmptyState icon={CircleAlert} tone="error" title={describeError(error)} message="Your tag still opens the door.">
-        <Button label="Try again" onPress={retry} />
-      </EmptyState>
-    </View>
+    <ThemeContext value={theme}>
+      <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
+        <EmptyState
+          icon={CircleAlert}
+          tone="error"
+          title={describeError(error)}
+          message="Your tag still opens the door."
+        >
+          <Button label="Try again" onPress={retry} />
+        </EmptyState>
+      </View>
+    </ThemeContext>
   );
 }

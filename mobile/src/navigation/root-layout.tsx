@@ -11,33 +11,35 @@ import { AppFrame } from '../components/app-frame';
 import { ToastHost } from '../components/toast-host';
 import { AlertHost } from '../features/alerts/alert-host';
 import { LostAccessDialog } from '../features/units/lost-access-dialog';
-import { MAX_CONTENT_WIDTH, useTheme } from '../theme';
+import { MAX_CONTENT_WIDTH, ThemeContext, useSystemTheme } from '../theme';
 import { RootStack } from './root-stack';
 import { useAppStart } from './use-app-start';
 
 export function RootLayout(): ReactNode {
-  const theme = useTheme();
+  const theme = useSystemTheme();
   if (!useAppStart()) return null;
   return (
-    <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.colors.background }]}>
-      <QueryClientProvider client={queryClient}>
-        <PaperProvider theme={theme.paper}>
-          <ThemeProvider value={theme.router}>
-            <View style={styles.column}>
-              <BottomSheetModalProvider>
-                <AppFrame>
-                  <RootStack />
-                </AppFrame>
-              </BottomSheetModalProvider>
-              <AlertHost />
-              <ToastHost />
-              <LostAccessDialog />
-            </View>
-            <StatusBar style="auto" />
-          </ThemeProvider>
-        </PaperProvider>
-      </QueryClientProvider>
-    </GestureHandlerRootView>
+    <ThemeContext value={theme}>
+      <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.colors.background }]}>
+        <QueryClientProvider client={queryClient}>
+          <PaperProvider theme={theme.paper}>
+            <ThemeProvider value={theme.router}>
+              <View style={styles.column}>
+                <BottomSheetModalProvider>
+                  <AppFrame>
+                    <RootStack />
+                  </AppFrame>
+                </BottomSheetModalProvider>
+                <AlertHost />
+                <ToastHost />
+                <LostAccessDialog />
+              </View>
+              <StatusBar style="auto" />
+            </ThemeProvider>
+          </PaperProvider>
+        </QueryClientProvider>
+      </GestureHandlerRootView>
+    </ThemeContext>
   );
 }
 

@@ -3,6 +3,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const BACKGROUNDS = { dark: 'rgb(11, 17, 20)', light: 'rgb(247, 245, 240)' };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 /** The app's `maxFontSizeMultiplier` and `allowFontScaling` limits, which the DOM does not show. */
 const MAX_TEXT_SCALES = {
@@ -80,6 +81,7 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
 
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    await expect(page.locator(`[style*="background-color: ${BACKGROUNDS[colorScheme]}"]`).first()).toBeAttached();
     await checkVariant(colorScheme);
     await expectNoAxeViolations(page);
   }

@@ -26,6 +26,8 @@ interface PhoneOptions {
   camera?: Camera;
   /** Runs before the app loads, to install routes, clocks and init scripts. */
   preparePage?: (page: Page) => Promise<unknown>;
+  /** Another name for the server; see `--host-resolver-rules` in playwright.config.ts. */
+  hostname?: string;
 }
 
 interface Fixtures {
@@ -79,10 +81,11 @@ export const test = base.extend<Fixtures>({
     await browser.close();
   },
 
-  openPhone: async ({ browser, environment: { serverUrl } }, use) => {
+  openPhone: async ({ browser, environment }, use) => {
     const contexts: BrowserContext[] = [];
     const problems: string[] = [];
-    await use(async (user, { camera, preparePage } = {}) => {
+    await use(async (user, { camera, preparePage, hostname = '127.0.0.1' } = {}) => {
+      const serverUrl = `http://${hostname}:${new URL(environment.serverUrl).port}`;
       const session = user ? { token: user.sessionToken, userId: user.id } : null;
       const localStorage = [{ name: 'foyerkey.session', value: JSON.stringify({ state: { session }, version: 0 }) }];
       const context = await (camera?.browser ?? browser).newContext({

@@ -45,6 +45,10 @@ export async function requestOpen(unit: Unit): Promise<void> {
   useOpenStore.setState({ [unit.id]: { phase: 'sending' } });
   dismissToast();
   Haptics.selectionAsync().catch(noop);
-  const outcome = await openDoor(unit.id);
-  if (session === getSession()) reportOutcome(unit, outcome);
+  let outcome: OpenOutcome = 'unknown';
+  try {
+    outcome = await openDoor(unit.id);
+  } finally {
+    if (session === getSession()) reportOutcome(unit, outcome);
+  }
 }

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { Camera } from 'expo-camera';
 import { useEffect, useState } from 'react';
-import { prepareQrDecoder } from './prepare-qr-decoder';
+import { prepareScanner } from './prepare-scanner';
 
 export type CameraAccess = 'checking' | 'granted' | 'denied' | 'unavailable';
 
@@ -11,7 +11,7 @@ export function useCameraAccess(): CameraAccess {
 
   useEffect(() => {
     function applyPermission(permission: Promise<{ granted: boolean }>): void {
-      Promise.all([permission, prepareQrDecoder()]).then(
+      Promise.all([permission, prepareScanner()]).then(
         ([{ granted }]) => setAccess(granted ? 'granted' : 'denied'),
         () => setAccess('unavailable'),
       );

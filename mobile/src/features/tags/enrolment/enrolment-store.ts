@@ -1,11 +1,11 @@
 import { ENROL_SAVE_WINDOW_MS, ENROL_TIMEOUT_MS, MAX_TAG_COUNT, routes } from '@foyerkey/protocol';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { noop, type QueryKey } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { isRefusal } from '../../../api/api-error';
 import { callRoute } from '../../../api/client';
+import { generateUuid } from '../../../api/generate-uuid';
 import { queryClient } from '../../../api/query-client';
 import { getUnitQueryKey } from '../../../api/query-keys';
 import { onSessionEnd } from '../../../api/session-store';
@@ -103,7 +103,7 @@ export function startEnrolment(
   { draft = EMPTY_TAG_FIELDS, batch }: Partial<Pick<Enrolment, 'draft' | 'batch'>> = {},
 ): void {
   cancelEnrolment();
-  const enrolment: Enrolment = { unitId, commandId: randomUUID(), startedAtMs: Date.now(), draft, batch };
+  const enrolment: Enrolment = { unitId, commandId: generateUuid(), startedAtMs: Date.now(), draft, batch };
   if (listActiveTags(unitId).length >= MAX_TAG_COUNT) {
     // The server would refuse only at Save, after the tag was read and labelled.
     useEnrolmentStore.setState({ enrolment: { ...enrolment, failure: 'tag_limit_reached' } });

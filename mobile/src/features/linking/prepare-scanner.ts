@@ -1,2 +1,2 @@
 /** Phones decode QR codes natively, so there is nothing to load. */
-export async function prepareQrDecoder(): Promise<void> {}
+export async function prepareScanner(): Promise<void> {}
