@@ -40,7 +40,8 @@ test.describe('with one tag', () => {
 
   test('removes by a swipe, after the same confirmation', async ({ building, openAdminTab }) => {
     const page = await openAdminTab('Tags');
-    await dragFinger(getTagRow(page), { x: -150, y: 0 });
+    // Unlike a finger's, a mouse's drag ends in a click, which must not open the editor.
+    await getTagRow(page).dragTo(getTagRow(page), { targetPosition: { x: 90, y: 40 }, steps: 10 });
     await pressDialogButton(page, 'Cancel');
     await expect(page.getByRole('dialog')).toBeHidden();
     expect(building.simulator.getState().uids).toEqual([UID]);

@@ -1,4 +1,5 @@
 import type { TestBuilding } from '@foyerkey/dev/testing/test-environment';
+import { SECOND_MS } from '@foyerkey/protocol';
 import type { Locator, Page } from '@playwright/test';
 import { test as base, expect } from './fixtures';
 import { getText, openTab, pressButton } from './phone';
@@ -49,10 +50,16 @@ export async function dragFinger(
   await target.tap({ trial: true });
   const { x, y, width, height } = await target.evaluate((element) => element.getBoundingClientRect().toJSON());
   const session = await target.page().context().newCDPSession(target.page());
+  // The finger rests before it lifts. Otherwise Chromium starts a fling, and spends the next tap on stopping it.
+  const startTimeSeconds = Date.now() / SECOND_MS - 1;
   for (let stepIndex = 0; stepIndex <= stepCount; stepIndex++) {
     const progress = stepIndex / stepCount;
     const touchPoints = [{ x: x + width / 2 + offset.x * progress, y: y + height / 2 + offset.y * progress }];
-    await session.send('Input.dispatchTouchEvent', { type: stepIndex ? 'touchMove' : 'touchStart', touchPoints });
+    await session.send('Input.dispatchTouchEvent', {
+      type: stepIndex ? 'touchMove' : 'touchStart',
+      touchPoints,
+      timestamp: startTimeSeconds + progress / 2,
+    });
     if (progress === 0.5) await onMidpoint?.();
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

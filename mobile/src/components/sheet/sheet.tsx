@@ -3,17 +3,16 @@ import {
   type ComponentType,
   type PropsWithChildren,
   type ReactNode,
-  use,
   useCallback,
   useEffect,
   useMemo,
   useRef,
   useState,
 } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { SPACING } from '../../theme';
-import { ContentOffsetContext } from '../app-frame';
 import { DiscardDialog } from '../discard-dialog';
 import { dismissRetryToast, dismissToast } from '../toast-store';
 import { SheetContext } from './sheet-context';
@@ -53,6 +52,8 @@ interface SheetProps {
 /** A modal bottom sheet as tall as its content, shown while it is mounted. */
 export function Sheet({ children, onClose }: SheetProps): ReactNode {
   const modalRef = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const containerComponent = useExpiringContainer();
   const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -92,7 +93,10 @@ export function Sheet({ children, onClose }: SheetProps): ReactNode {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        topInset={use(ContentOffsetContext) + SPACING.medium}
+        // The room for the offline banner is not part of topInset: the library misplaces a sheet when that inset
+        // changes, and when a resize makes the sheet reach it.
+        topInset={insets.top}
+        maxDynamicContentSize={windowHeight - insets.top - SPACING.huge}
         enablePanDownToClose={!hasUnsavedInput}
         keyboardBlurBehavior="restore"
         containerComponent={containerComponent}

@@ -10,10 +10,12 @@ interface SwipeToRemoveProps {
   children: ReactNode;
   isDisabled: boolean;
   onSwipe: () => void;
+  /** Called with true when a drag starts, and with false once the row is back in place. */
+  onDragChange: (isDragging: boolean) => void;
 }
 
 /** The row springs back after the swipe, since removal is confirmed first. Screen readers use the row's own button. */
-export function SwipeToRemove({ children, isDisabled, onSwipe }: SwipeToRemoveProps): ReactNode {
+export function SwipeToRemove({ children, isDisabled, onSwipe, onDragChange }: SwipeToRemoveProps): ReactNode {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
@@ -39,6 +41,8 @@ export function SwipeToRemove({ children, isDisabled, onSwipe }: SwipeToRemovePr
       enabled={!isDisabled}
       overshootRight={false}
       renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => onDragChange(true)}
+      onSwipeableClose={() => onDragChange(false)}
       onSwipeableWillOpen={handleSwipe}
       childrenContainerStyle={{ backgroundColor: colors.background }}
     >
@@ -48,5 +52,5 @@ export function SwipeToRemove({ children, isDisabled, onSwipe }: SwipeToRemovePr
 }
 
 const styles = StyleSheet.create({
-  action: { alignItems: 'center', justifyContent: 'center', gap: SPACING.tiny, paddingHorizontal: SPACING.huge },
+  action: { alignItems: 'center', justifyContent: 'center', gap: SPACING.tiny, paddingHorizontal: SPACING.large },
 });

@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Divider, TouchableRipple } from 'react-native-paper';
 import type { ApiMutation } from '../../api/use-api-mutation';
@@ -63,6 +63,8 @@ export const TagRow = memo(function TagRow({
   onRemove,
 }: TagRowProps): ReactNode {
   const { colors } = useTheme();
+  // In a browser, a drag with the mouse ends in a click on the row.
+  const [isDragging, setIsDragging] = useState(false);
   if (tag.syncStatus === 'remove_pending') {
     return (
       <View testID="tag-row">
@@ -80,12 +82,12 @@ export const TagRow = memo(function TagRow({
   );
   return (
     <View testID="tag-row">
-      <SwipeToRemove isDisabled={isDisabled} onSwipe={removeProps.onPress}>
+      <SwipeToRemove isDisabled={isDisabled} onSwipe={removeProps.onPress} onDragChange={setIsDragging}>
         <View style={styles.row}>
           <TouchableRipple
             role="button"
             accessibilityHint="Edits the label and holder"
-            disabled={isDisabled}
+            disabled={isDisabled || isDragging}
             onPress={() => onEdit(tag)}
             style={styles.summary}
           >

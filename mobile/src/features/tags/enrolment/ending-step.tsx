@@ -4,7 +4,7 @@ import { useIsOnline } from '../../../api/connectivity';
 import { Button } from '../../../components/button';
 import { SheetPage } from '../../../components/sheet/sheet-page';
 import { EmptyState } from '../../../components/states';
-import { dismissToast } from '../../../components/toast-store';
+import { dismissRetryToast } from '../../../components/toast-store';
 import { useAnnouncement } from '../../../components/use-announcement';
 
 interface EndingStepProps extends ComponentProps<typeof EmptyState> {
@@ -16,7 +16,7 @@ export function EndingStep({ actionLabel, onAction, ...description }: EndingStep
   const isOnline = useIsOnline();
   useAnnouncement(`${description.title} ${description.message}`);
   // The ending supersedes the toast of a request that failed on the way to it.
-  useEffect(dismissToast, []);
+  useEffect(dismissRetryToast, []);
   return (
     <SheetPage title="Add tag">
       <View role="alert">

@@ -148,23 +148,35 @@ it('sends one request for a double tap on Save', async () => {
   ]);
 });
 
-it('applies a second Save to the tag that a failed response had saved', async () => {
+describe('after a Save that was stored but reported as failed', () => {
   const tag = createTag('Blue fob');
-  fakeApi.setHandler('updateTag', { tag });
-  fakeApi.setHandler('addTag', () => {
-    const code = command.tagId ? 'invalid_enrolment_status' : 'service_unavailable';
-    command.tagId = tag.id;
-    return createErrorResponse(code);
-  });
-  await readAndLabelTag();
-  await pressButton('Save');
-  await fillFields({ Label: 'Green fob' });
-  await pressButton('Save');
 
-  expect(fakeApi.listRequests('updateTag')).toMatchObject([
-    { params: { tagId: tag.id }, body: { label: 'Green fob' } },
-  ]);
-  expect(screen.getByTestId('toast')).toHaveTextContent('Green fob saved.');
+  beforeEach(async () => {
+    fakeApi.setHandler('addTag', createErrorResponse('service_unavailable'));
+    await readAndLabelTag();
+    await pressButton('Save');
+    command.tagId = tag.id;
+  });
+
+  it('applies a second Save to the stored tag', async () => {
+    fakeApi.setHandler('addTag', createErrorResponse('invalid_enrolment_status'));
+    fakeApi.setHandler('updateTag', { tag });
+    await fillFields({ Label: 'Green fob' });
+    await pressButton('Save');
+
+    expect(fakeApi.listRequests('updateTag')).toMatchObject([
+      { params: { tagId: tag.id }, body: { label: 'Green fob' } },
+    ]);
+    expect(screen.getByTestId('toast')).toHaveTextContent('Green fob saved.');
+  });
+
+  it('reports the tag as saved on return to the app', async () => {
+    await changeAppState('background');
+    await changeAppState('active');
+
+    expect(screen.getByText('Tag saved.')).toBeVisible();
+    expect(screen.queryByTestId('toast')).toBeNull();
+  });
 });
 
 it('starts the next tag empty, and offers the previous holder', async () => {

@@ -28,7 +28,7 @@ function CurrentStep({ enrolment }: CurrentStepProps): ReactNode {
           icon={CircleCheck}
           tone="success"
           title="Tag saved."
-          message="The connection dropped, but the tag is in the list."
+          message="It's in the list now."
           actionLabel="Add next"
           onAction={() => finishEnrolment(enrolment, enrolment.draft, true)}
         />

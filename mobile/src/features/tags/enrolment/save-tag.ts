@@ -1,5 +1,5 @@
 import { routes } from '@foyerkey/protocol';
-import { getErrorCode } from '../../../api/api-error';
+import { isRefusal } from '../../../api/api-error';
 import { callRoute } from '../../../api/client';
 import type { TagFields } from '../form/tag-fields';
 import type { Enrolment } from './enrolment-store';
@@ -10,8 +10,8 @@ export async function saveTag({ unitId, commandId }: Enrolment, { label, holder 
   try {
     await callRoute(routes.addTag, { params: { unitId }, body: { ...body, commandId } });
   } catch (error) {
-    if (getErrorCode(error) !== 'invalid_enrolment_status') throw error;
-    // Either the save window has passed, or an earlier request was saved and its response lost.
+    if (isRefusal(error) && error.code !== 'invalid_enrolment_status') throw error;
+    // This request or an earlier one may have been saved, and its response lost.
     const { tagId } = (await callRoute(routes.getCommand, { params: { commandId } })).command;
     if (!tagId) throw error;
     await callRoute(routes.updateTag, { params: { unitId, tagId }, body });

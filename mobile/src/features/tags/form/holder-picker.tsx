@@ -1,9 +1,9 @@
 import type { Member } from '@foyerkey/protocol';
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
 import Check from 'lucide-react-native/icons/check';
 import User from 'lucide-react-native/icons/user';
 import UserX from 'lucide-react-native/icons/user-x';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +33,12 @@ export function HolderPicker({ unitId, selectedHolder, onSelect, onBack }: Holde
   const insets = useSafeAreaInsets();
   const query = useMemberDirectory(unitId);
   const [searchText, setSearchText] = useState('');
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
+
+  function changeSearchText(text: string): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setSearchText(text);
+  }
 
   function renderOption(holder: Holder | null): ReactElement {
     const isSelected = holder?.userId === selectedHolder?.userId;
@@ -55,6 +61,7 @@ export function HolderPicker({ unitId, selectedHolder, onSelect, onBack }: Holde
   const loadedFooter = holders.length === 0 ? <NoMatches /> : null;
   return (
     <BottomSheetFlatList<Holder | null>
+      ref={listRef}
       data={searchText ? holders : [null, ...holders]}
       keyExtractor={(holder) => holder?.userId ?? 'none'}
       renderItem={({ item }) => renderOption(item)}
@@ -68,7 +75,7 @@ export function HolderPicker({ unitId, selectedHolder, onSelect, onBack }: Holde
             placeholder="Name or apartment"
             inputComponent={SheetTextInput}
             value={searchText}
-            onChangeText={setSearchText}
+            onChangeText={changeSearchText}
           />
         </View>
       }
