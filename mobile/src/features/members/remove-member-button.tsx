@@ -5,9 +5,8 @@ import { refreshResource } from '../../api/query-client';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { Button } from '../../components/button';
 import { showToast } from '../../components/toast-store';
-import { formatCount } from '../../format';
 import type { MemberProps } from './member-props';
-import { RemoveMemberDialog } from './remove-member-dialog';
+import { formatHeldTags, RemoveMemberDialog } from './remove-member-dialog';
 
 interface Removal {
   keepTags: boolean;
@@ -21,7 +20,7 @@ async function fetchHeldTags({ unitId, userId }: Member): Promise<Tag[]> {
 
 function describeTagOutcome({ keepTags, tagCount }: Removal): string | undefined {
   if (tagCount === 0) return undefined;
-  const tags = formatCount(tagCount, 'tag');
+  const tags = formatHeldTags(tagCount);
   return keepTags ? `Review their ${tags} in Tags.` : `Their ${tags} will stay in Tags until the door confirms.`;
 }
 

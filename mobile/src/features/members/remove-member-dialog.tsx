@@ -18,10 +18,15 @@ import type { MemberProps } from './member-props';
 /** The dialog is not virtualised. */
 const MAX_LISTED_TAG_COUNT = 20;
 
+/** Completes "Their …": "tag" or "3 tags". */
+export function formatHeldTags(tagCount: number): string {
+  return tagCount === 1 ? 'tag' : formatCount(tagCount, 'tag');
+}
+
 function describeConsequence(unitLabel: string, tagCount: number, keepTags: boolean): string {
   const sentence = `They will no longer be able to open ${unitLabel}`;
   if (tagCount === 0) return `${sentence}.`;
-  const tags = formatCount(tagCount, 'tag');
+  const tags = formatHeldTags(tagCount);
   return keepTags
     ? `${sentence} with the app. Their ${tags} will still open the door.`
     : `${sentence}. Their ${tags} will be removed too.`;
