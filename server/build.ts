@@ -2,6 +2,9 @@ import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from './package.json';
 
+// The protocol is TypeScript source. Drizzle is hundreds of small modules, whose loading would slow every CLI command.
+const BUNDLED_DEPENDENCIES = ['@foyerkey/protocol', 'drizzle-orm'];
+
 await rm('dist', { recursive: true, force: true });
 await build({
   entryPoints: ['src/main.ts', 'src/cli.ts', 'src/features/accounts/password-worker.js'],
@@ -12,6 +15,5 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
-  // The protocol workspace is TypeScript source, so it is the one dependency that is bundled.
-  external: Object.keys(manifest.dependencies).filter((name) => name !== '@foyerkey/protocol'),
+  external: Object.keys(manifest.dependencies).filter((name) => !BUNDLED_DEPENDENCIES.includes(name)),
 });

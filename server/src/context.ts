@@ -3,11 +3,13 @@ import type { Database, Transaction } from './database/database';
 import { runDatabaseTransaction } from './database/database';
 import type { BusMessage, MessageBus } from './database/message-bus';
 import type { PushSender } from './features/alerts/push-sender';
+import type { BackgroundTasks } from './runtime/background-tasks';
 
 /** The collaborators that every feature needs. The server and the CLI both provide them. */
 export interface Context {
   database: Database;
   bus: MessageBus;
+  tasks: BackgroundTasks;
   clock: Clock;
   /** Null when no gateway is configured. */
   pushSender: PushSender | null;

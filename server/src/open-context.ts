@@ -12,7 +12,6 @@ interface ContextOptions extends Pick<Context, 'clock' | 'pushSender'> {
 
 export interface OpenedContext {
   context: Context;
-  tasks: BackgroundTasks;
   /** Sends the pending bus messages, waits for background tasks and closes the pool. */
   closeContext(): Promise<void>;
 }
@@ -24,8 +23,7 @@ export async function openContext({ databaseUrl, pushSender, clock, logger }: Co
   const tasks = new BackgroundTasks(logger);
   const bus = new MessageBus(database, tasks);
   return {
-    context: { database, bus, clock, pushSender },
-    tasks,
+    context: { database, bus, tasks, clock, pushSender },
     async closeContext() {
       await tasks.stop();
       bus.flushInvalidations();

@@ -43,7 +43,7 @@ export async function startServer({
   clock,
   logger = createLogger(config.logLevel),
 }: ServerOptions): Promise<RunningServer> {
-  const { context, tasks, closeContext } = await openContext({
+  const { context, closeContext } = await openContext({
     databaseUrl: config.databaseUrl,
     pushSender,
     clock,
@@ -53,8 +53,8 @@ export async function startServer({
   const pushWorker = pushSender && new PushWorker({ ...context, pushSender }, config.databaseUrl, logger);
   const passwordHasher = new PasswordHasher();
   const openResults = new OpenResults(context);
-  const unitChannel = new UnitChannel(context, tasks, openResults);
-  const appChannel = new AppChannel(context, tasks);
+  const unitChannel = new UnitChannel(context, openResults);
+  const appChannel = new AppChannel(context);
 
   const app = createHttpApp(context, config, logger, [
     ...createAccountRoutes(context, passwordHasher),
@@ -92,6 +92,7 @@ export async function startServer({
     await pushWorker?.start();
     const url = await httpServer.start(config.host, config.port);
 
+    const { tasks } = context;
     const outageMonitor = new OutageMonitor(context);
     tasks.repeatTask('log_outages', SECOND_MS, () => outageMonitor.logOutages());
     tasks.repeatTask('expire_commands', SECOND_MS, () => expireCommands(context));

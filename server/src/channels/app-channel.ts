@@ -14,7 +14,6 @@ import type { Invalidation } from '../database/message-bus';
 import { authenticateSession, filterActiveSessions, type Session } from '../features/accounts/sessions';
 import { LiveAlertFeed } from '../features/alerts/live-alert-feed';
 import { addressInvalidations, listUserInvalidations } from '../features/memberships/invalidation-audience';
-import type { BackgroundTasks } from '../runtime/background-tasks';
 import { createBatcher } from '../runtime/batcher';
 import { SocketServer, TRY_AGAIN_CLOSE_CODE, writeText } from './socket-server';
 
@@ -40,10 +39,7 @@ export class AppChannel {
   readonly #connectionsBySessionId = new Map<string, Set<AppConnection>>();
   readonly #alertFeed: LiveAlertFeed;
 
-  constructor(
-    private readonly context: Context,
-    private readonly tasks: BackgroundTasks,
-  ) {
+  constructor(private readonly context: Context) {
     this.#alertFeed = new LiveAlertFeed(context, ({ event, sessionIds, raisedAtMs }) => {
       const connections = this.#listConnections(sessionIds).filter(({ connectedAtMs }) => connectedAtMs <= raisedAtMs);
       this.#broadcastFrame(connections, { type: 'alert', event });
@@ -68,7 +64,7 @@ export class AppChannel {
       );
       webSocket.once('close', cancelTimer).once('message', (data) => {
         cancelTimer();
-        void this.tasks.trackTask('authenticate_app', this.#authenticateSocket(webSocket, parseAppFrame(data)));
+        void this.context.tasks.trackTask('authenticate_app', this.#authenticateSocket(webSocket, parseAppFrame(data)));
       });
     });
   }

@@ -13,7 +13,6 @@ import {
   type UnitAuthenticator,
 } from '../features/units/unit-connections';
 import { refuseUpgrade } from '../http/http-server';
-import type { BackgroundTasks } from '../runtime/background-tasks';
 import { waitForDrain } from '../runtime/wait-for-drain';
 import { SocketServer } from './socket-server';
 import { UnitConnection, type UnitServices } from './unit-connection';
@@ -28,11 +27,11 @@ export class UnitChannel {
 
   constructor(
     private readonly context: Context,
-    tasks: BackgroundTasks,
+
     openResults: OpenResults,
   ) {
     this.#authenticateUnit = createUnitAuthenticator(context);
-    this.#services = { context, tasks, openResults, recordHeartbeat: createHeartbeatRecorder(context) };
+    this.#services = { context, openResults, recordHeartbeat: createHeartbeatRecorder(context) };
     const { bus } = context;
     bus.subscribe('command_sent', ({ command }) => this.#findReadyConnection(command.unitId)?.sendCommand(command));
     bus.subscribe('command_queued', ({ unitId }) => {
@@ -50,7 +49,7 @@ export class UnitChannel {
   }
 
   handleUpgrade(request: IncomingMessage, socket: Socket, head: Buffer): void {
-    void this.#services.tasks.trackTask('accept_unit', this.#acceptUnit(request, socket, head));
+    void this.context.tasks.trackTask('accept_unit', this.#acceptUnit(request, socket, head));
   }
 
   getConnectionNumber(unitId: string): number | undefined {

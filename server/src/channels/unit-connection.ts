@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   type Command,
   type CommandResultFrame,
@@ -17,7 +18,6 @@ import { completeEnrolment } from '../features/tags/complete-enrolment';
 import { TagSynchronizer } from '../features/tags/tag-synchronizer';
 import type { HeartbeatRecorder } from '../features/units/record-heartbeats';
 import type { ConnectionId } from '../features/units/unit-connections';
-import type { BackgroundTasks } from '../runtime/background-tasks';
 import { createBatcher } from '../runtime/batcher';
 import { type ParsedUnitFrame, parseUnitFrame } from './parse-unit-frame';
 import { TRY_AGAIN_CLOSE_CODE, writeText } from './socket-server';
@@ -25,7 +25,7 @@ import { UptimeTracker } from './uptime-tracker';
 
 export interface UnitServices {
   context: Context;
-  tasks: BackgroundTasks;
+
   openResults: OpenResults;
   recordHeartbeat: HeartbeatRecorder;
 }
@@ -52,8 +52,8 @@ export class UnitConnection {
     private readonly webSocket: WebSocket,
     readonly id: ConnectionId,
   ) {
-    const { context, tasks } = services;
-    this.tagSynchronizer = new TagSynchronizer(context, tasks, id, (sync) =>
+    const { context } = services;
+    this.tagSynchronizer = new TagSynchronizer(context, id, (sync) =>
       this.#sendFrame({ type: 'command', kind: 'sync_tags', ...sync }),
     );
     this.#storeEvent = createBatcher(EVENT_BATCH_INTERVAL_MS, (events) => storeUnitEvents(context, id.unitId, events));
@@ -63,7 +63,7 @@ export class UnitConnection {
     webSocket.on('message', (data, isBinary) => this.#receiveMessage(isBinary ? null : data.toString()));
     webSocket.on('close', () => {
       this.#cancelHelloTimer();
-      void tasks.trackTask('stop_tag_sync', this.tagSynchronizer.stop());
+      void context.tasks.trackTask('stop_tag_sync', this.tagSynchronizer.stop());
     });
   }
 
@@ -110,7 +110,7 @@ export class UnitConnection {
     this.#pendingFrameCount += 1;
     if (this.#pendingFrameCount > MAX_PENDING_FRAME_COUNT) this.webSocket.pause();
     // A report that cannot be stored gets no answer, so the unit resends it.
-    await this.services.tasks.trackTask('handle_unit_frame', this.#handleFrame(parseUnitFrame(text)));
+    await this.services.context.tasks.trackTask('handle_unit_frame', this.#handleFrame(parseUnitFrame(text)));
     this.#pendingFrameCount -= 1;
     if (this.#pendingFrameCount === MAX_PENDING_FRAME_COUNT) this.webSocket.resume();
   }
@@ -123,6 +123,8 @@ export class UnitConnection {
         return this.#handleHeartbeat(frame);
       case 'command_result':
         await this.#storeResult(frame);
+        // The waiting user's response is written first.
+        await setImmediate();
         this.#untrackCommand(frame.commandId);
         return this.#sendFrame({ type: 'ack', reportId: frame.commandId });
       case 'event':
@@ -159,14 +161,14 @@ export class UnitConnection {
   }
 
   async #handleHeartbeat({ type, uptimeMs, doorState, tagListHash }: HeartbeatFrame): Promise<void> {
-    const { context, tasks, recordHeartbeat } = this.services;
+    const { context, recordHeartbeat } = this.services;
     const firmwareVersion = this.#firmwareVersion;
     if (firmwareVersion === undefined)
       return this.#handleFrame({ type: 'invalid_frame', message: 'heartbeat must follow hello' });
     this.#uptime.addReport(uptimeMs, context.clock.getMonotonicMs());
     const recording = recordHeartbeat({ ...this.id, doorState, firmwareVersion });
     // The failure of `recording` is thrown below.
-    void tasks.trackTask(
+    void context.tasks.trackTask(
       'sync_tags',
       this.tagSynchronizer.handleHeartbeat(
         tagListHash,

@@ -1,5 +1,5 @@
 import { open, rm } from 'node:fs/promises';
-import QRCode from 'qrcode';
+
 import type { UnitLabel } from '../features/units/provision-unit';
 
 /** Four groups of four characters, each with its hyphen. */
@@ -7,6 +7,8 @@ const CODE_LINE_LENGTH = 20;
 
 /** Renders a 60 × 80 mm label. Every value in it is generated from the code alphabet, so none needs escaping. */
 async function renderLabel({ serial, qrPayload, linkCode }: UnitLabel): Promise<string> {
+  // Loaded on demand, since most commands write no label.
+  const QRCode = await import('qrcode');
   const qrCode = await QRCode.toString(qrPayload, { type: 'svg', errorCorrectionLevel: 'Q', margin: 4 });
   return `<svg xmlns="http://www.w3.org/2000/svg" width="60mm" height="80mm" viewBox="0 0 60 80" font-family="sans-serif" text-anchor="middle">
 <rect width="60" height="80" fill="#fff"/>

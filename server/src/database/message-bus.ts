@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { type AppResource, type Command, parseJson } from '@foyerkey/protocol';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { BackgroundTasks } from '../runtime/background-tasks';
 import { createBatcher } from '../runtime/batcher';
 import type { Database } from './database';
@@ -15,12 +15,14 @@ export interface Invalidation {
   userId?: string;
 }
 
+export type CommandEnd = Pick<Command, 'id' | 'status' | 'error' | 'completedAt'>;
+
 export type BusMessage =
   | Invalidation
   | { type: 'alert_raised'; eventId: string }
   | { type: 'command_queued'; unitId: string }
   | { type: 'command_sent'; command: Command }
-  | { type: 'command_ended'; command: Command }
+  | { type: 'command_ended'; command: CommandEnd }
   | { type: 'connection_replaced'; unitId: string; connectionNumber: number }
   | { type: 'enrolment_cancelled'; unitId: string; commandId: string }
   | { type: 'listener_restored' }
@@ -30,11 +32,20 @@ export type BusMessage =
 export const BUS_CHANNEL = 'foyerkey_bus';
 
 const INVALIDATION_DELAY_MS = 50;
+const NO_SENDER_ID = '00000000-0000-0000-0000-000000000000';
 
 const notifyProcesses = defineStatement<{ payloads: string[] }, unknown>(
   'notify_processes',
   ({ payloads }) => sql`select count(pg_notify(${BUS_CHANNEL}, payload)) from unnest(${payloads}::text[]) as payload`,
 );
+
+/**
+ * Publishes a BusMessage, given as JSON, to every process when the enclosing statement commits. It saves a round trip,
+ * but PostgreSQL serializes commits that notify, so use it only in coalesced statements.
+ */
+export function publishOnCommit(message: SQL): SQL {
+  return sql`pg_notify(${BUS_CHANNEL}, ${NO_SENDER_ID} || ${message})`.inlineParams();
+}
 
 export function createInvalidations(
   unitId: string,

@@ -1,6 +1,6 @@
 import { fillPlaceholders, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import { DRIZZLE_OPTIONS, type Executor } from './database';
+import { DRIZZLE_OPTIONS, type Executor, getOnlyRow } from './database';
 import { throwQueryError } from './query-errors';
 
 type Placeholders<Values> = { [Name in keyof Values]-?: Placeholder };
@@ -27,6 +27,31 @@ export function defineStatement<Values extends object, Row>(
     executor.$client
       .query({ name, text, values: fillPlaceholders(params, values as Record<string, unknown>) })
       .then((result) => result.rows, throwQueryError);
+}
+
+/**
+ * Defines a statement over a list of items. `buildSql` gets a subquery with one row per item: its `index`, and its fields
+ * as `columnTypes`. A single item is passed as plain parameters, which PostgreSQL runs faster than a join with JSON.
+ */
+export function defineBatchStatement<Item extends object, Row>(
+  name: string,
+  columnTypes: Record<keyof Item, string>,
+  buildSql: (items: SQL) => SQL,
+): PreparedStatement<Item[], Row[]> {
+  const listColumns = (formatColumn: (key: string, type: SQL) => SQL): SQL =>
+    sql.join(
+      Object.entries<string>(columnTypes).map(([key, type]) => formatColumn(key, sql.raw(type))),
+      sql`, `,
+    );
+  const parameters = listColumns((key, type) => sql`${sql.placeholder(key)}::${type} as ${sql.identifier(key)}`);
+  const definitions = listColumns((key, type) => sql`${sql.identifier(key)} ${type}`);
+  const runForOne = defineStatement<Item, Row>(`${name}_one`, () => buildSql(sql`(select 0 as index, ${parameters})`));
+  const runForMany = defineStatement<{ json: string }, Row>(`${name}_many`, ({ json }) =>
+    buildSql(sql`(select ordinality::int - 1 as index, *
+      from rows from (json_to_recordset(${json}) as (${definitions})) with ordinality)`),
+  );
+  return (executor, items) =>
+    items.length === 1 ? runForOne(executor, getOnlyRow(items)) : runForMany(executor, { json: JSON.stringify(items) });
 }
 
 /** Like defineStatement, for Drizzle's query builder. */

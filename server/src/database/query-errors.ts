@@ -25,6 +25,11 @@ export function getSqlState(error: unknown): string | undefined {
   return cause instanceof pg.DatabaseError ? cause.code : undefined;
 }
 
+/** True for a constraint violation or a deadlock, which one row of a statement can cause. */
+export function isRowConflict(error: unknown): boolean {
+  return /^(23|40P01)/.test(getSqlState(error) ?? '');
+}
+
 export function isDatabaseUnavailable(error: unknown): boolean {
   const sqlState = getSqlState(error);
   return error instanceof DrizzleQueryError && (sqlState === undefined || UNAVAILABLE_SQL_STATE_PATTERN.test(sqlState));

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@foyerkey/protocol';
 import { inArray, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 
 /** `column in (values)` with the constants inlined, which a prepared statement needs to use a partial index. */
@@ -11,5 +12,9 @@ export function isOneOf(column: SQLWrapper, values: readonly string[]): SQL {
  */
 export function isWindowClosed(startedAt: SQLWrapper, durationMs: number, now: SQLWrapper): SQL {
   const elapsed = sql`(${now}::timestamptz - ${startedAt})`;
-  return sql`(${elapsed} between interval '-1 minute' and ${sql.raw(`interval '${durationMs - 1} ms'`)}) is not true`;
+  return sql`(${elapsed} between interval '-1 minute' and ${formatInterval(durationMs - 1)}) is not true`;
+}
+
+export function formatInterval(durationMs: number): SQL {
+  return sql.raw(`interval '${durationMs / SECOND_MS} s'`);
 }

@@ -1,3 +1,4 @@
+import { type SQL, sql } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
 
 export function parseDatabaseTimestamp(text: string): string {
@@ -9,3 +10,8 @@ export const timestamp = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp (3) with time zone',
   fromDriver: parseDatabaseTimestamp,
 });
+
+/** Formats a timestamptz as parseDatabaseTimestamp does, for a value inside JSON. */
+export function formatTimestamp(value: SQL): SQL {
+  return sql`to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import { createParamsSchema, MAX_BODY_BYTES, parseJson } from '@foyerkey/protocol';
 import type { HttpBindings } from '@hono/node-server';
-import type { Hono } from 'hono';
+import type { Hono, Context as HonoContext } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import getRawBody, { type RawBodyError } from 'raw-body';
 import type { z } from 'zod';
@@ -9,7 +9,7 @@ import { ApiError, describeIssues } from '../api-error';
 import type { Context } from '../context';
 import { authenticateSession, createUnauthenticatedError, type Session } from '../features/accounts/sessions';
 import { getClientAddress } from './client-address';
-import type { RouteHandler } from './route-handler';
+import type { RouteHandler, UntypedRouteInput } from './route-handler';
 
 export type HttpApp = Hono<{ Bindings: HttpBindings }>;
 
@@ -19,9 +19,14 @@ function parseInput(schema: z.ZodType, value: unknown): unknown {
   return result.data;
 }
 
-async function requireSession(context: Context, { headers }: IncomingMessage): Promise<Session> {
+function readSessionToken({ headers }: IncomingMessage): string {
   const sessionToken = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
-  const session = sessionToken && (await authenticateSession(context, sessionToken));
+  if (!sessionToken) throw createUnauthenticatedError();
+  return sessionToken;
+}
+
+async function requireSession(context: Context, sessionToken: string): Promise<Session> {
+  const session = await authenticateSession(context, sessionToken);
   if (!session) throw createUnauthenticatedError();
   return session;
 }
@@ -48,17 +53,36 @@ export function mountRoute(
   app: HttpApp,
   context: Context,
   trustedProxyCount: number,
-  { route, handleRequest }: RouteHandler,
+  { route, authenticatesItself, handleRequest }: RouteHandler,
 ): void {
   const paramsSchema = createParamsSchema(route);
-  app.on(route.method, route.path, async (http) => {
-    const { incoming } = http.env;
-    let [status] = route.statuses;
-    const response = await handleRequest({
-      session: route.isPublic ? undefined : await requireSession(context, incoming),
+
+  async function readInput(
+    http: HonoContext<{ Bindings: HttpBindings }>,
+  ): Promise<Pick<UntypedRouteInput, 'params' | 'query' | 'body'>> {
+    return {
       params: parseInput(paramsSchema, http.req.param()),
       query: route.query && parseInput(route.query, omitEmptyValues(http.req.query())),
-      body: route.body && parseInput(route.body, await readJsonBody(incoming)),
+      body: route.body && parseInput(route.body, await readJsonBody(http.env.incoming)),
+    };
+  }
+
+  app.on(route.method, route.path, async (http) => {
+    const { incoming } = http.env;
+    const sessionToken = route.isPublic ? undefined : readSessionToken(incoming);
+    const session = sessionToken && !authenticatesItself ? await requireSession(context, sessionToken) : undefined;
+    const { params, query, body } = await readInput(http).catch(async (error: unknown) => {
+      // 401 takes precedence over 400 on every route.
+      if (sessionToken && authenticatesItself) await requireSession(context, sessionToken);
+      throw error;
+    });
+    let [status] = route.statuses;
+    const response = await handleRequest({
+      sessionToken,
+      session,
+      params,
+      query,
+      body,
       getClientAddress: () => getClientAddress(incoming, trustedProxyCount),
       setStatus: (value: number) => {
         status = value;

@@ -12,10 +12,12 @@ export interface RouteInput<Route extends RouteDefinition> {
   setStatus(status: Route['statuses'][number]): void;
 }
 
-export type UntypedRouteInput = Record<keyof RouteInput<RouteDefinition>, unknown>;
+export type UntypedRouteInput = Record<keyof RouteInput<RouteDefinition> | 'sessionToken', unknown>;
 
 export interface RouteHandler {
   route: RouteDefinition;
+  /** True when the handler gets `sessionToken` in place of `session`. */
+  authenticatesItself?: true;
   handleRequest(input: UntypedRouteInput): Promise<unknown>;
 }
 
@@ -27,4 +29,14 @@ export function implementRoute<Route extends RouteDefinition>(
 ): RouteHandler {
   // mountRoute builds the input from this route's own schemas.
   return { route, handleRequest: (input) => handleRequest(input as RouteInput<Route>) };
+}
+
+type TokenRouteInput<Route extends RouteDefinition> = Omit<RouteInput<Route>, 'session'> & { sessionToken: string };
+
+/** For a handler that saves a round trip by composing selectActiveSession into its own statement. */
+export function implementTokenRoute<Route extends RouteDefinition>(
+  route: Route,
+  handleRequest: (input: TokenRouteInput<Route>) => Promise<RouteResponse<Route>>,
+): RouteHandler {
+  return { route, authenticatesItself: true, handleRequest: (input) => handleRequest(input as TokenRouteInput<Route>) };
 }

@@ -58,6 +58,9 @@ test('a session expires after 90 days unused, and use extends it', async ({ envi
   const [activeUser, idleUser] = [await environment.createUser(), await environment.createUser()];
   environment.clock.advanceTime(89 * DAY_MS);
   expect(await getSessionOutcome(activeUser)).toBe('200');
+  await expect
+    .poll(() => environment.query("select from sessions where last_used_at > now() + interval '88 days'"))
+    .toHaveLength(1);
   environment.clock.advanceTime(2 * DAY_MS);
   expect([await getSessionOutcome(activeUser), await getSessionOutcome(idleUser)]).toEqual([
     '200',

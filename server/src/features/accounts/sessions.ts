@@ -1,10 +1,11 @@
 import { HOUR_MS, SESSION_IDLE_TIMEOUT_MS } from '@foyerkey/protocol';
 import { and, eq, not, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { ApiError } from '../../api-error';
-import { type Clock, getRemainingMs, getTimestamp } from '../../clock';
+import { getTimestamp } from '../../clock';
 import type { Context, TransactionContext } from '../../context';
 import { defineStatement } from '../../database/prepared-statements';
 import { sessions } from '../../database/schema';
+import { formatInterval } from '../../database/sql-fragments';
 import { generateToken, hashSecret } from '../../secrets';
 
 export interface Session {
@@ -12,20 +13,19 @@ export interface Session {
   userId: string;
 }
 
+export interface StoredSession extends Session {
+  needsExtension: boolean;
+}
+
 /** `lastUsedAt` is written at most this often, so that most requests write nothing. */
-const TOUCH_INTERVAL_MS = HOUR_MS;
+const EXTENSION_INTERVAL_MS = HOUR_MS;
 
 export function createUnauthenticatedError(): ApiError {
   return new ApiError('unauthenticated', 'sessionToken is missing, revoked or expired');
 }
 
-/** Returns the oldest `lastUsedAt` of a session that has not expired. */
-export function getSessionThreshold(clock: Clock): string {
-  return getTimestamp(clock, -SESSION_IDLE_TIMEOUT_MS);
-}
-
-export function isSessionActive(sessionThreshold: string | SQLWrapper): SQL {
-  return sql`(sessions.last_used_at >= ${sessionThreshold})`;
+export function isSessionActive(now: string | SQLWrapper): SQL {
+  return sql`(sessions.last_used_at >= ${now}::timestamptz - ${formatInterval(SESSION_IDLE_TIMEOUT_MS)})`;
 }
 
 export async function createSession({ transaction, clock }: TransactionContext, userId: string): Promise<string> {
@@ -36,42 +36,49 @@ export async function createSession({ transaction, clock }: TransactionContext, 
   return sessionToken;
 }
 
-const selectSession = defineStatement<
-  { tokenHash: string; sessionThreshold: string },
-  Session & { lastUsedAt: string }
->(
+/** Selects the StoredSession of a token, unless it has expired. */
+export function selectActiveSession(tokenHash: SQLWrapper, now: SQLWrapper): SQL {
+  return sql`select id, user_id as "userId", 
+      last_used_at < ${now}::timestamptz - ${formatInterval(EXTENSION_INTERVAL_MS)} as "needsExtension"
+    from sessions
+    where token_hash = ${tokenHash} and ${isSessionActive(now)} limit 1`;
+}
+
+const selectSession = defineStatement<{ tokenHash: string; now: string }, StoredSession>(
   'select_session',
-  ({ tokenHash, sessionThreshold }) => sql`
-    select id, user_id as "userId", last_used_at as "lastUsedAt" from sessions
-    where token_hash = ${tokenHash} and ${isSessionActive(sessionThreshold)}`,
+  ({ tokenHash, now }) => selectActiveSession(tokenHash, now),
 );
 
-/** Returns the session of `sessionToken` and extends it, or undefined when there is no active one. */
-export async function authenticateSession(
-  { database, clock }: Context,
-  sessionToken: string,
-): Promise<Session | undefined> {
-  const [session] = await selectSession(database, {
-    tokenHash: hashSecret(sessionToken),
-    sessionThreshold: getSessionThreshold(clock),
-  });
-  if (session && -getRemainingMs(clock, session.lastUsedAt) > TOUCH_INTERVAL_MS) {
-    await database
+export function extendSession({ database, tasks, clock }: Context, { id, needsExtension }: StoredSession): void {
+  if (!needsExtension) return;
+  void tasks.trackTask(
+    'extend_session',
+    database
       .update(sessions)
       .set({ lastUsedAt: getTimestamp(clock) })
-      .where(eq(sessions.id, session.id));
-  }
+      .where(eq(sessions.id, id))
+      .execute(),
+  );
+}
+
+/** Returns the session of `sessionToken` and extends it, or undefined when there is no active one. */
+export async function authenticateSession(context: Context, sessionToken: string): Promise<Session | undefined> {
+  const [session] = await selectSession(context.database, {
+    tokenHash: hashSecret(sessionToken),
+    now: getTimestamp(context.clock),
+  });
+  if (session) extendSession(context, session);
   return session;
 }
 
-const selectActiveSessions = defineStatement<{ sessionIds: string[]; sessionThreshold: string }, Pick<Session, 'id'>>(
+const selectActiveSessions = defineStatement<{ sessionIds: string[]; now: string }, Pick<Session, 'id'>>(
   'select_active_sessions',
-  ({ sessionIds, sessionThreshold }) =>
-    sql`select id from sessions where id = any(${sessionIds}::uuid[]) and ${isSessionActive(sessionThreshold)}`,
+  ({ sessionIds, now }) =>
+    sql`select id from sessions where id = any(${sessionIds}::uuid[]) and ${isSessionActive(now)}`,
 );
 
 export async function filterActiveSessions({ database, clock }: Context, sessionIds: string[]): Promise<Set<string>> {
-  const rows = await selectActiveSessions(database, { sessionIds, sessionThreshold: getSessionThreshold(clock) });
+  const rows = await selectActiveSessions(database, { sessionIds, now: getTimestamp(clock) });
   return new Set(rows.map(({ id }) => id));
 }
 
@@ -86,5 +93,5 @@ export async function revokeSessions(
 }
 
 export async function deleteExpiredSessions({ database, clock }: Context): Promise<void> {
-  await database.delete(sessions).where(not(isSessionActive(getSessionThreshold(clock))));
+  await database.delete(sessions).where(not(isSessionActive(getTimestamp(clock))));
 }

@@ -15,7 +15,7 @@ const requestAudience = {
   unitId: sql`request."unitId"`,
   requiredRole: sql`request."requiredRole"`,
   needsAlertsEnabled: sql`request."needsAlertsEnabled"`,
-  sessionThreshold: sql`request."sessionThreshold"`,
+  now: sql`request."now"`,
 };
 
 const selectRecipients = defineStatement<{ requests: string }, PushRecipient & { index: number }>(
@@ -24,7 +24,7 @@ const selectRecipients = defineStatement<{ requests: string }, PushRecipient & {
     select request.index, push_token as "pushToken", push_platform as platform,
       (select label from door_units where id = request."unitId") as "unitLabel"
     from json_to_recordset(${requests}) as request (index int, "sessionId" uuid, "unitId" uuid, "requiredRole" text,
-      "needsAlertsEnabled" boolean, "sessionThreshold" timestamptz)
+      "needsAlertsEnabled" boolean, "now" timestamptz)
     cross join lateral (
       select * from ${selectAudienceSessions(requestAudience)} as audience
       where id = request."sessionId" and push_token is not null limit 1

@@ -1,10 +1,11 @@
 import { ACTIVE_COMMAND_STATUSES, type Command, routes } from '@foyerkey/protocol';
 import { ApiError } from '../../api-error';
 import type { Context } from '../../context';
-import { implementRoute, type RouteHandler } from '../../http/route-handler';
+import { implementRoute, implementTokenRoute, type RouteHandler } from '../../http/route-handler';
 import { createNotFoundError, requireAccess } from '../memberships/unit-access';
 import { createCommand } from './create-command';
 import { failCommand, findCurrentCommand } from './end-commands';
+import { createCommandInserter } from './insert-commands';
 import type { OpenResults } from './open-results';
 
 async function getOwnCommand(context: Context, userId: string, commandId: string): Promise<Command> {
@@ -31,14 +32,10 @@ export function createCommandRoutes(
   openResults: OpenResults,
   getLocalConnectionNumber: (unitId: string) => number | undefined,
 ): RouteHandler[] {
+  const commandContext = { ...context, insertCommand: createCommandInserter(context), getLocalConnectionNumber };
   return [
-    implementRoute(routes.createCommand, async ({ session: { userId }, params: { unitId }, body, setStatus }) => {
-      const command = await createCommand(context, {
-        ...body,
-        unitId,
-        userId,
-        localConnectionNumber: getLocalConnectionNumber(unitId),
-      });
+    implementTokenRoute(routes.createCommand, async ({ sessionToken, params: { unitId }, body, setStatus }) => {
+      const command = await createCommand(commandContext, { sessionToken, unitId, request: body });
       if (command.kind === 'open') return { command: await openResults.waitForEnd(command) };
       setStatus(202);
       return { command };

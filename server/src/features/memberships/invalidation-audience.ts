@@ -1,9 +1,10 @@
 import { APP_RESOURCES, type AppResource } from '@foyerkey/protocol';
 import { sql } from 'drizzle-orm';
+import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import { createInvalidations, type Invalidation } from '../../database/message-bus';
 import { defineStatement } from '../../database/prepared-statements';
-import { getSessionThreshold, isSessionActive } from '../accounts/sessions';
+import { isSessionActive } from '../accounts/sessions';
 import { grantsAccess, type RequiredRole } from './unit-access';
 
 export interface AddressedInvalidation extends Pick<Invalidation, 'unitId' | 'resource'> {
@@ -18,12 +19,12 @@ const REQUIRED_ROLE_BY_RESOURCE: Record<AppResource, RequiredRole> = {
   tags: 'admin',
 };
 
-const selectAudiences = defineStatement<{ changes: string; sessionThreshold: string }, AddressedInvalidation>(
+const selectAudiences = defineStatement<{ changes: string; now: string }, AddressedInvalidation>(
   'select_invalidation_audiences',
-  ({ changes, sessionThreshold }) => sql`
+  ({ changes, now }) => sql`
     select "unitId", resource, json_agg(distinct sessions.id) as "sessionIds"
     from json_to_recordset(${changes}) as change ("unitId" uuid, resource text, "userId" uuid, "requiredRole" text)
-    join sessions on ${isSessionActive(sessionThreshold)} and sessions.user_id = any(case
+    join sessions on ${isSessionActive(now)} and sessions.user_id = any(case
       -- A change to a user's own membership is sent whatever its status, so that a removal reaches their app.
       when resource = 'me' and "userId" is not null then array["userId"]
       else array(
@@ -43,7 +44,7 @@ export function addressInvalidations(
     ...change,
     requiredRole: REQUIRED_ROLE_BY_RESOURCE[change.resource],
   }));
-  return selectAudiences(database, { changes: JSON.stringify(changes), sessionThreshold: getSessionThreshold(clock) });
+  return selectAudiences(database, { changes: JSON.stringify(changes), now: getTimestamp(clock) });
 }
 
 const selectUserUnits = defineStatement<{ userIds: string[] }, { unitId: string; userId: string }>(

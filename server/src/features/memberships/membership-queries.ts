@@ -1,22 +1,22 @@
 import type { Member, Membership, OwnMembership } from '@foyerkey/protocol';
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
-import type { Clock } from '../../clock';
+import { type Clock, getTimestamp } from '../../clock';
 import type { Executor, Transaction } from '../../database/database';
 import { defineQuery, type QueryParameters } from '../../database/prepared-statements';
 import { doorUnits, memberships, unitPresence, users } from '../../database/schema';
 import { lockUnit } from '../units/lock-unit';
-import { getOnlineThreshold, selectUnitStatus } from '../units/unit-status';
+import { selectUnitStatus } from '../units/unit-status';
 import { createNotFoundError, grantsAccess } from './unit-access';
 
 const selectOwnMemberships = defineQuery(
   'select_own_memberships',
-  (executor, { userId, onlineThreshold }: QueryParameters<'userId' | 'onlineThreshold'>) =>
+  (executor, { userId, now }: QueryParameters<'userId' | 'now'>) =>
     executor
       .select({
         membership: memberships,
         label: doorUnits.label,
         hasAccess: grantsAccess('resident'),
-        ...selectUnitStatus(onlineThreshold),
+        ...selectUnitStatus(now),
       })
       .from(memberships)
       .innerJoin(doorUnits, eq(doorUnits.id, memberships.unitId))
@@ -26,7 +26,7 @@ const selectOwnMemberships = defineQuery(
 );
 
 export async function listOwnMemberships(executor: Executor, clock: Clock, userId: string): Promise<OwnMembership[]> {
-  const rows = await selectOwnMemberships(executor, { userId, onlineThreshold: getOnlineThreshold(clock) });
+  const rows = await selectOwnMemberships(executor, { userId, now: getTimestamp(clock) });
   return rows.map(({ membership, label, hasAccess, online, doorState }) => {
     const unit = { id: membership.unitId, label };
     if (hasAccess) return { ...membership, unit: { ...unit, online, doorState } };

@@ -1,7 +1,6 @@
 import { type CommandResultFrame, SYNC_TIMEOUT_MS } from '@foyerkey/protocol';
 import type { CancelTimer } from '../../clock';
 import type { Context } from '../../context';
-import type { BackgroundTasks } from '../../runtime/background-tasks';
 import type { TagListState } from '../units/record-heartbeats';
 import type { ConnectionId } from '../units/unit-connections';
 import { createSync, expireSync, recordReportedHash, type SyncCommand, storeSyncResult } from './sync-commands';
@@ -19,7 +18,7 @@ export class TagSynchronizer {
 
   constructor(
     private readonly context: Context,
-    private readonly tasks: BackgroundTasks,
+
     private readonly connectionId: ConnectionId,
     private readonly writeSync: (sync: SyncCommand) => void,
   ) {}
@@ -70,7 +69,7 @@ export class TagSynchronizer {
     const sync = this.#isStopped ? undefined : await createSync(this.context, this.connectionId);
     if (!sync) return;
     const cancelTimer = this.context.clock.startTimer(SYNC_TIMEOUT_MS, () => {
-      void this.tasks.trackTask(
+      void this.context.tasks.trackTask(
         'expire_sync',
         this.#enqueueStep(() => this.#expireSync(sync.commandId)),
       );

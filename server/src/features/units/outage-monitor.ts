@@ -1,32 +1,33 @@
 import { UNIT_OFFLINE_AFTER_MS } from '@foyerkey/protocol';
 import { sql } from 'drizzle-orm';
-import { type Clock, systemClock } from '../../clock';
+import { type Clock, getTimestamp, systemClock } from '../../clock';
 import { type Context, runTransaction } from '../../context';
 import { createInvalidations } from '../../database/message-bus';
 import { defineStatement } from '../../database/prepared-statements';
+import { formatInterval } from '../../database/sql-fragments';
 import { raiseAlert } from '../alerts/raise-alert';
 import { recordEvents } from '../events/record-events';
-import { getOnlineThreshold, isUnitOnline } from './unit-status';
+import { isUnitOnline } from './unit-status';
 
 /** A longer gap between successful checks is downtime of this process or of its database. */
 const MAX_CHECK_GAP_MS = 10_000;
 const OUTAGE_BATCH_SIZE = 50;
 
 interface OutageQuery {
-  onlineThreshold: string;
+  now: string;
   limit: number;
 }
 
 const markOutages = defineStatement<OutageQuery, { unitId: string; occurredAt: string }>(
   'mark_outages',
-  ({ onlineThreshold, limit }) => sql`
+  ({ now, limit }) => sql`
     update unit_presence set is_outage_logged = true
     where unit_id = any(array(
       select unit_id from unit_presence
-      where not is_outage_logged and last_seen_at is not null and not ${isUnitOnline(onlineThreshold)}
+      where not is_outage_logged and last_seen_at is not null and not ${isUnitOnline(now)}
       limit ${limit} for update skip locked
     ))
-    returning unit_id as "unitId", last_seen_at + ${UNIT_OFFLINE_AFTER_MS} * interval '1 ms' as "occurredAt"`,
+    returning unit_id as "unitId", last_seen_at + ${formatInterval(UNIT_OFFLINE_AFTER_MS)} as "occurredAt"`,
 );
 
 /** Logs one `unit_offline` per outage. After its own downtime it first gives units 60 s to reconnect. */
@@ -53,9 +54,9 @@ export class OutageMonitor {
       this.#availableSinceMs = clock.getMonotonicMs();
     // During the grace period the statement still runs, to detect further downtime.
     const limit = clock.getMonotonicMs() - this.#availableSinceMs < UNIT_OFFLINE_AFTER_MS ? 0 : OUTAGE_BATCH_SIZE;
-    const onlineThreshold = getOnlineThreshold(clock);
+    const now = getTimestamp(clock);
     const outageCount = await runTransaction(this.context, async (context) => {
-      const outages = await markOutages(context.transaction, { onlineThreshold, limit });
+      const outages = await markOutages(context.transaction, { now, limit });
       const alerts = await recordEvents(
         context,
         outages.map((outage) => ({ ...outage, type: 'unit_offline' })),

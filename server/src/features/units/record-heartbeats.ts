@@ -4,9 +4,10 @@ import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import { createInvalidations } from '../../database/message-bus';
 import { defineStatement } from '../../database/prepared-statements';
+import { formatInterval } from '../../database/sql-fragments';
 import { createBatcher } from '../../runtime/batcher';
 import type { ConnectionId } from './unit-connections';
-import { getOnlineThreshold, isUnitOnline } from './unit-status';
+import { isUnitOnline } from './unit-status';
 
 export interface Heartbeat extends ConnectionId {
   doorState: DoorState;
@@ -35,12 +36,12 @@ interface StoredHeartbeat extends ConnectionId, PendingWork {
 
 const HEARTBEAT_BATCH_INTERVAL_MS = 25;
 
-const storeHeartbeats = defineStatement<{ heartbeats: string; now: string; onlineThreshold: string }, StoredHeartbeat>(
+const storeHeartbeats = defineStatement<{ heartbeats: string; now: string }, StoredHeartbeat>(
   'store_heartbeats',
-  ({ heartbeats, now, onlineThreshold }) => sql`
+  ({ heartbeats, now }) => sql`
     with accepted as (
       select heartbeat.*, unit_presence.last_seen_at, unit_presence.is_outage_logged as "hasOutageEnded",
-        not ${isUnitOnline(onlineThreshold)} or unit_presence.door_state <> heartbeat."doorState" as "hasStatusChanged"
+        not ${isUnitOnline(now)} or unit_presence.door_state <> heartbeat."doorState" as "hasStatusChanged"
       from json_to_recordset(${heartbeats})
         as heartbeat ("unitId" uuid, "connectionNumber" int, "doorState" door_state, "firmwareVersion" text)
       cross join lateral (
@@ -54,7 +55,7 @@ const storeHeartbeats = defineStatement<{ heartbeats: string; now: string; onlin
     ), logged as (
       -- greatest() keeps unit_online after its unit_offline when the two are logged concurrently.
       insert into events (unit_id, type, occurred_at)
-      select "unitId", 'unit_online', greatest(${now}, last_seen_at + ${UNIT_OFFLINE_AFTER_MS} * interval '1 ms')
+      select "unitId", 'unit_online', greatest(${now}, last_seen_at + ${formatInterval(UNIT_OFFLINE_AFTER_MS)})
       from accepted where "hasOutageEnded"
     )
     select "unitId", "connectionNumber", "hasStatusChanged", "hasOutageEnded",
@@ -76,7 +77,6 @@ export function createHeartbeatRecorder({ database, bus, clock }: Context): Hear
       // Rows are locked in this order, which must be the same in every statement that locks several.
       heartbeats: JSON.stringify(latestHeartbeats.sort((left, right) => (left.unitId < right.unitId ? -1 : 1))),
       now: getTimestamp(clock),
-      onlineThreshold: getOnlineThreshold(clock),
     });
     for (const { unitId, hasStatusChanged, hasOutageEnded } of rows) {
       if (hasStatusChanged) bus.publish(...createInvalidations(unitId, ['me']));

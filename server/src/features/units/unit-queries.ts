@@ -1,11 +1,11 @@
 import type { DoorUnit } from '@foyerkey/protocol';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Clock } from '../../clock';
+import { type Clock, getTimestamp } from '../../clock';
 import type { Executor } from '../../database/database';
 import { doorUnits, memberships, unitPresence, users } from '../../database/schema';
 import { grantsAccess } from '../memberships/unit-access';
 import { isTagActive } from '../tags/tag-queries';
-import { getOnlineThreshold, selectUnitStatus } from './unit-status';
+import { selectUnitStatus } from './unit-status';
 
 /** A unit as its operator sees it. */
 export interface UnitReport extends DoorUnit {
@@ -21,7 +21,7 @@ export function listUnits(executor: Executor, clock: Clock, unitId?: string): Pr
       id: doorUnits.id,
       serial: doorUnits.serial,
       label: doorUnits.label,
-      ...selectUnitStatus(getOnlineThreshold(clock)),
+      ...selectUnitStatus(getTimestamp(clock)),
       lastSeenAt: unitPresence.lastSeenAt,
       adminUserId: users.id,
       adminEmail: users.email,
