@@ -176,7 +176,7 @@ CREATE INDEX "events_actor" ON "events" USING btree ("actor_user_id") WHERE "eve
 CREATE INDEX "events_subject" ON "events" USING btree ("subject_user_id") WHERE "events"."subject_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "events_acknowledger" ON "events" USING btree ("acknowledged_by") WHERE "events"."acknowledged_by" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_unit" ON "memberships" USING btree ("user_id","unit_id");--> statement-breakpoint
-CREATE INDEX "memberships_unit" ON "memberships" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "memberships_unit_user" ON "memberships" USING btree ("unit_id","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_decider" ON "memberships" USING btree ("decided_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_one_admin" ON "memberships" USING btree ("unit_id") WHERE "memberships"."role" = 'admin';--> statement-breakpoint
 CREATE INDEX "push_windows_opened" ON "push_windows" USING btree ("opened_at");--> statement-breakpoint

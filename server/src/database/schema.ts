@@ -135,7 +135,8 @@ export const memberships = pgTable(
   },
   (table) => [
     uniqueIndex('memberships_user_unit').on(table.userId, table.unitId),
-    index('memberships_unit').on(table.unitId),
+    // Both indexes have both columns, so a lookup of one member is fast whichever the planner picks.
+    index('memberships_unit_user').on(table.unitId, table.userId),
     index('memberships_decider').on(table.decidedBy),
     uniqueIndex('memberships_one_admin').on(table.unitId).where(sql`${table.role} = 'admin'`),
     check('memberships_admin_is_approved', sql`${table.role} <> 'admin' or ${table.status} = 'approved'`),

@@ -14,7 +14,8 @@ interface HasherOptions {
 }
 
 const DEFAULT_OPTIONS: HasherOptions = {
-  threadCount: Math.min(4, Math.max(1, availableParallelism() - 1)),
+  // Half of the cores stay free for opens.
+  threadCount: Math.min(4, Math.ceil(availableParallelism() / 2)),
   capacity: 400,
 };
 
