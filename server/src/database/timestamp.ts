@@ -11,7 +11,7 @@ export const timestamp = customType<{ data: string; driverData: string }>({
   fromDriver: parseDatabaseTimestamp,
 });
 
-/** Formats a timestamptz as parseDatabaseTimestamp does, for a value inside JSON. */
+/** Formats a timestamptz as parseDatabaseTimestamp does, for a value inside JSON, or to spare the event loop that work. */
 export function formatTimestamp(value: SQL): SQL {
   return sql`to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }

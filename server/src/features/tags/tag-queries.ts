@@ -3,6 +3,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { type Executor, getOnlyRow } from '../../database/database';
 import { defineStatement } from '../../database/prepared-statements';
 import { tags } from '../../database/schema';
+import { formatTimestamp } from '../../database/timestamp';
 
 export type TagRow = typeof tags.$inferSelect;
 
@@ -19,6 +20,9 @@ export function matchHolder(userId: string): SQL {
   return eq(tags.holderUserId, userId);
 }
 
+const lastUsedAt = sql`(select max(occurred_at) from events
+  where events.tag_id = tags.id and events.type = 'tag_open' and occurred_at >= history_starts_at)`;
+
 function selectTagsWhere(condition: SQL): SQL {
   return sql`
     select tags.id, tags.unit_id as "unitId", tags.uid, tags.label, tags.holder_user_id as "holderUserId",
@@ -26,9 +30,8 @@ function selectTagsWhere(condition: SQL): SQL {
       (select apartment_number from memberships
         where memberships.user_id = tags.holder_user_id and memberships.unit_id = tags.unit_id) as "holderApartmentNumber",
       tags.sync_status as "syncStatus", tags.needs_review as "needsReview",
-      tags.created_at as "createdAt", tags.created_by as "createdBy",
-      (select max(occurred_at) from events
-        where events.tag_id = tags.id and events.type = 'tag_open' and occurred_at >= history_starts_at) as "lastUsedAt"
+      ${formatTimestamp(sql`tags.created_at`)} as "createdAt", tags.created_by as "createdBy",
+      ${formatTimestamp(lastUsedAt)} as "lastUsedAt"
     from tags join door_units on door_units.id = tags.unit_id
     where ${condition} order by tags.created_at desc, tags.id`;
 }
@@ -45,7 +48,7 @@ const selectSyncState = defineStatement<{ unitId: string }, { isSynced: boolean 
 );
 
 function maskTag({ uid, ...tag }: UnmaskedTag): Tag {
-  return { ...tag, maskedUid: maskTagUid(uid) };
+  return Object.assign(tag, { maskedUid: maskTagUid(uid) });
 }
 
 export async function getTag(executor: Executor, tagId: string): Promise<Tag> {
