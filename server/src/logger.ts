@@ -13,7 +13,7 @@ function serializeError(error: unknown): object {
 
 /** Writes asynchronously and drops lines when the buffer is full, so that a stalled log reader blocks no open. */
 function openStandardOutput(): DestinationStream {
-  return pino.destination({ sync: false, minLength: 4096, periodicFlush: 100, maxLength: MAX_BUFFERED_LOG_BYTES });
+  return pino.destination({ sync: false, minLength: 16_000, periodicFlush: 200, maxLength: MAX_BUFFERED_LOG_BYTES });
 }
 
 export function createLogger(level: string, destination: DestinationStream = openStandardOutput()): Logger {

@@ -31,7 +31,7 @@ export type BusMessage =
 
 export const BUS_CHANNEL = 'foyerkey_bus';
 
-const INVALIDATION_DELAY_MS = 50;
+const INVALIDATION_DELAY_MS = 100;
 const NO_SENDER_ID = '00000000-0000-0000-0000-000000000000';
 
 const notifyProcesses = defineStatement<{ payloads: string[] }, unknown>(

@@ -55,7 +55,8 @@ const storeOpenResults = defineBatchStatement<OpenResult, CommandEnd & { index: 
     ), logged as (
       insert into events (unit_id, type, actor_user_id, has_actor, occurred_at, meta)
       select unit_id, 'remote_open', requested_by, true, case when status = 'done' then completed_at else sent_at end,
-        jsonb_strip_nulls(jsonb_build_object('commandId', id, 'isAfterExpiry', nullif(status = 'expired', false)))
+        case when status = 'done' then jsonb_build_object('commandId', id)
+          else jsonb_build_object('commandId', id, 'isAfterExpiry', true) end
       from updated where is_released
     )
     select index, id, status, error, ${formatTimestamp(sql`completed_at`)} as "completedAt" from updated`,
