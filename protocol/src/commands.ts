@@ -42,7 +42,6 @@ export const commandRequestSchema = z.object({
 });
 
 export type Command = z.infer<typeof commandSchema>;
-export type CommandKind = Command['kind'];
 export type CommandStatus = Command['status'];
 export type CommandRequest = z.infer<typeof commandRequestSchema>;
 

@@ -4,7 +4,7 @@ import { createTextSchema, idSchema } from './fields';
 import { MAX_DEVICE_TEXT_LENGTH, MAX_PUSH_TOKEN_LENGTH } from './limits';
 
 export const PUSH_PLATFORMS = ['ios', 'android', 'web'] as const;
-export const PUSH_TYPES = [...ALERT_TYPES, 'member_request', 'tag_review', 'test_alert'] as const;
+const PUSH_TYPES = [...ALERT_TYPES, 'member_request', 'tag_review', 'test_alert'] as const;
 
 export const DEFAULT_BUNDLE_ID = 'app.foyerkey.mobile';
 /** The Android notification channels that the app creates and the server addresses. */

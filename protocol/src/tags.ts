@@ -34,4 +34,3 @@ export const updateTagRequestSchema = z.object({
 });
 
 export type Tag = z.infer<typeof tagSchema>;
-export type TagSyncStatus = Tag['syncStatus'];
