@@ -10,7 +10,7 @@ import {
 } from '@foyerkey/dev-mobile/testing/render-app';
 import { MINUTE_MS, POLL_INTERVAL_MS } from '@foyerkey/protocol';
 import NetInfo from '@react-native-community/netinfo';
-import { screen } from '@testing-library/react-native';
+import { cleanupAsync, screen } from '@testing-library/react-native';
 
 async function reportDisconnection() {
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected: false });
@@ -49,6 +49,18 @@ it('stops polling and closes the channel in the background, and resumes both', a
   await changeAppState('active');
   expect(countRequests()).toBe(requestCount + 2);
   expect(FakeWebSocket.instances.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+});
+
+it('polls and opens the channel after the root was unmounted in the background', async () => {
+  await renderApp();
+  await changeAppState('background');
+  await cleanupAsync();
+
+  const server = await renderApp();
+  server.memberships[0].unit.doorState = 'open';
+  await advanceTime(POLL_INTERVAL_MS);
+  expect(screen.getByText('Door open')).toBeVisible();
+  expect(FakeWebSocket.instances.at(-1).isClosed).toBe(false);
 });
 
 it.each([

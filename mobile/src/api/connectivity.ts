@@ -2,14 +2,14 @@ import { routes, SECOND_MS } from '@foyerkey/protocol';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, noop, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { callRoute } from './client';
 
 const PROBE_INTERVAL_MS = 2 * SECOND_MS;
 const PROBE_TIMEOUT_MS = 8 * SECOND_MS;
 
-/** Asks the server for a sign of life. `callRoute` records the result as connectivity and server time. */
-export function probeServer(): void {
+/** Requests `/health`. `callRoute` records the result as connectivity and server time. */
+function probeServer(): void {
   callRoute(routes.getHealth, { timeoutMs: PROBE_TIMEOUT_MS }).catch(noop);
 }
 
@@ -25,10 +25,14 @@ export function startConnectivityMonitor(): () => void {
   }
   const probeTimer = setInterval(probeWhileOffline, PROBE_INTERVAL_MS);
   const unsubscribeFromOnline = onlineManager.subscribe(probeWhileOffline);
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+
+  function applyAppState(appState: AppStateStatus): void {
     focusManager.setFocused(appState !== 'background');
     probeWhileOffline();
-  });
+  }
+  const appStateSubscription = AppState.addEventListener('change', applyAppState);
+  // When Android recreates the activity, focusManager survives, and the change to `active` precedes the new mount.
+  applyAppState(AppState.currentState);
 
   return () => {
     unsubscribeFromNetwork();
