@@ -1,8 +1,21 @@
-import type { ReactNode } from 'react';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useId, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, useTheme } from '../theme';
 import { AppText } from './app-text';
+
+/** The mounted dialogs, oldest first. */
+const useDialogStore = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+function useIsNewestDialog(): boolean {
+  const id = useId();
+  useLayoutEffect(() => {
+    useDialogStore.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useDialogStore.setState(({ ids }) => ({ ids: ids.filter((otherId) => otherId !== id) }));
+  }, [id]);
+  return useDialogStore(({ ids }) => ids.at(-1) === id);
+}
 
 interface DialogProps {
   title: string;
@@ -15,6 +28,11 @@ interface DialogProps {
 export function Dialog({ title, message, children, onDismiss }: DialogProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isNewest = useIsNewestDialog();
+  // The keyboard would cover the panel.
+  useEffect(() => Keyboard.dismiss(), []);
+  // iOS refuses to present a second modal beside the first, and React Native does not try again.
+  if (!isNewest) return null;
   return (
     <Modal
       transparent
