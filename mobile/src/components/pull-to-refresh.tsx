@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { RefreshControlProps } from 'react-native';
 import { useIsOnline } from '../api/connectivity';
 import { useTheme } from '../theme';
@@ -14,12 +13,19 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
   const { colors } = useTheme();
   // A refetch waits while the app is offline.
   const isOnline = useIsOnline();
-  const refresh = useMutation({ mutationFn: () => onRefresh() });
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function handleRefresh(): void {
+    // React Native retracts the native spinner unless `refreshing` is true in the render that the gesture causes.
+    setIsRefreshing(true);
+    void onRefresh().finally(() => setIsRefreshing(false));
+  }
+
   return (
     <RefreshControl
       {...controlProps}
-      refreshing={refresh.isPending && isOnline}
-      onRefresh={() => refresh.mutate()}
+      refreshing={isRefreshing && isOnline}
+      onRefresh={handleRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

@@ -3,7 +3,7 @@ import { Camera } from 'expo-camera';
 import { useEffect, useState } from 'react';
 import { prepareScanner } from './prepare-scanner';
 
-export type CameraAccess = 'checking' | 'granted' | 'denied' | 'unavailable';
+type CameraAccess = 'checking' | 'granted' | 'denied' | 'unavailable';
 
 /** Asks for the camera once, and checks again whenever the user returns, as they do from the system's settings. */
 export function useCameraAccess(): CameraAccess {

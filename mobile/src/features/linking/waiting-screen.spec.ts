@@ -39,6 +39,14 @@ it.each([
   expect(screen.getByRole('button', { name: 'Open door' })).toBeEnabled();
 });
 
+it('keeps the refresh spinner from the gesture until the response', async () => {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
+
+  await advanceTime();
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+});
+
 it('offers Scan another, and no cancellation, after a rejection', async () => {
   server.memberships[0].status = 'rejected';
   await advanceTime(POLL_INTERVAL_MS);
