@@ -20,6 +20,15 @@ async function submitDeletion(confirmation) {
   await pressButton('Delete account');
 }
 
+it.each([
+  ['12B', 'Apartment 12B'],
+  ['Flat 3', 'Flat 3'],
+])('shows apartmentNumber %s as %s', async (apartmentNumber, expectedText) => {
+  await renderApp({ url: '/settings', memberships: [createMembership({ apartmentNumber })] });
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
 it('changes the display name', async () => {
   const server = await renderSettings();
   fakeApi.setHandler('updateMe', ({ body }) => ({ user: Object.assign(server.user, body) }));

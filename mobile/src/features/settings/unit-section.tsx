@@ -11,6 +11,7 @@ import { ConfirmDialog } from '../../components/confirm-dialog';
 import { ListRow } from '../../components/list-row';
 import { Section } from '../../components/section';
 import { showToast } from '../../components/toast-store';
+import { formatApartment } from '../members/apartment-number';
 import { ROLE_NAMES } from '../units/memberships';
 import type { MembershipProps } from '../units/unit-scope';
 import { describeLeaving, type LeavingDescription } from './describe-leaving';
@@ -38,7 +39,7 @@ export function UnitSection({ membership }: MembershipProps): ReactNode {
           icon={Building}
           tone="textSecondary"
           title={ROLE_NAMES[role]}
-          subtitle={`Apartment ${apartmentNumber}`}
+          subtitle={formatApartment(apartmentNumber)}
         />
         {role === 'admin' && (
           <ListRow
