@@ -65,5 +65,5 @@ export function TabsLayout(): ReactNode {
 const styles = StyleSheet.create({
   bar: { paddingTop: 2 },
   label: { fontFamily: 'System', fontSize: 11, lineHeight: 16, fontWeight: '600' },
-  badge: { fontWeight: '700' },
+  badge: { fontFamily: 'System', fontWeight: '700' },
 });
