@@ -27,8 +27,8 @@ export function formatDayAndTime(timestamp: string): string {
 }
 
 /** "1 tag" or "3 tags". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** The time for today, else the day. */

@@ -2,7 +2,7 @@ import { httpClient } from '@foyerkey/mobile/src/api/client';
 import { type ErrorCode, HTTP_STATUS_BY_ERROR_CODE, type RouteName, routes } from '@foyerkey/protocol';
 import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 
-export interface FakeRequest {
+interface FakeRequest {
   routeName: RouteName;
   params: Record<string, string>;
   query: Record<string, string>;

@@ -19,7 +19,7 @@ export const httpClient = axios.create({ baseURL: SERVER_URL, timeout: REQUEST_T
 
 let responseCount = 0;
 
-/** Sends a request and derives connectivity from its fate: any answer proves that the app is online. */
+/** Sends a request and derives connectivity from its outcome: any response proves that the app is online. */
 async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
   const responseCountAtStart = responseCount;
   try {

@@ -11,7 +11,7 @@ import { Icon } from './icon';
 import { InputBox, type InputBoxProps } from './input-box';
 import { useAnnouncement } from './use-announcement';
 
-export interface FormFieldProps<Input extends FieldValues, Output> extends InputBoxProps {
+interface FormFieldProps<Input extends FieldValues, Output> extends InputBoxProps {
   form: UseFormReturn<Input, unknown, Output>;
   name: FieldPath<Input>;
   label: string;

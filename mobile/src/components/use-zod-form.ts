@@ -3,7 +3,7 @@ import { type DefaultValues, type FieldValues, type UseFormReturn, useForm } fro
 import type { z } from 'zod';
 
 /** Words an issue of the protocol's schemas for the user. A message set on the schema itself takes precedence. */
-export function describeIssue(issue: z.core.$ZodRawIssue): string {
+function describeIssue(issue: z.core.$ZodRawIssue): string {
   if (issue.code === 'too_small')
     return Number(issue.minimum) > 1 ? `Use at least ${issue.minimum} characters.` : 'Fill in this field.';
   if (issue.code === 'too_big') return `Use at most ${issue.maximum} characters.`;

@@ -2,7 +2,7 @@ import { useSession } from '../api/session-store';
 import { isApproved, isRequest } from '../features/units/memberships';
 import { useMe } from '../features/units/use-me';
 
-export type AccountStage = 'signed_out' | 'loading' | 'unlinked' | 'waiting' | 'member';
+type AccountStage = 'signed_out' | 'loading' | 'unlinked' | 'waiting' | 'member';
 
 /** What the user has, which decides the screens that they can reach. */
 export function useAccountStage(): AccountStage {

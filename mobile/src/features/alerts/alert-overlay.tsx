@@ -1,10 +1,9 @@
-import { noop } from '@tanstack/react-query';
-import * as Haptics from 'expo-haptics';
 import { usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../components/use-announcement';
+import { playHaptic } from '../../haptics';
 import { RADIUS, SPACING } from '../../theme';
 import { EVENT_APPEARANCES } from '../history/describe-event';
 import { AlertBanner } from './alert-banner';
@@ -19,9 +18,7 @@ export function AlertOverlay(banner: Banner): ReactNode {
   const isAcknowledged = Boolean(useAlertDetail(unitId, eventId).data?.event.acknowledgedAt);
 
   useAnnouncement(`${EVENT_APPEARANCES[type].title}, ${unitLabel}`);
-  useEffect(() => {
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning).catch(noop);
-  }, []);
+  useEffect(() => playHaptic('Warning'), []);
   useEffect(() => {
     if (isAcknowledged) dismissBanner(eventId);
   }, [isAcknowledged, eventId]);

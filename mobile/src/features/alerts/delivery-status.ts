@@ -7,7 +7,7 @@ import { usePushPermission } from './use-push-permission';
 export type DeliveryStatus = PushStatus | Exclude<PushPermission, 'granted'>;
 
 /** A cause that the user cannot remove comes first, so that they are never sent to fix something in vain. */
-export function getDeliveryStatus(permission: PushPermission, pushStatus: PushStatus): DeliveryStatus {
+function getDeliveryStatus(permission: PushPermission, pushStatus: PushStatus): DeliveryStatus {
   if (pushStatus === 'no_gateway' || permission === 'granted') return pushStatus;
   return permission;
 }

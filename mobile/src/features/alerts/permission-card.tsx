@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { onSessionEnd } from '../../api/session-store';
 import { Button } from '../../components/button';
+import { ButtonRow } from '../../components/button-row';
 import { Card } from '../../components/card';
 import { ListRow } from '../../components/list-row';
 import { SPACING } from '../../theme';
@@ -46,16 +47,15 @@ export function PermissionCard(): ReactNode {
         title="Allow notifications?"
         subtitle="So you know at once if someone gets in without a tag or phone."
       />
-      <View style={styles.buttons}>
-        <Button label="Not now" variant="text" tone="textSecondary" onPress={markAnswered} style={styles.button} />
-        <Button label="Allow" variant="outlined" onPress={requestPermission} style={styles.button} />
-      </View>
+      <ButtonRow style={styles.buttons}>
+        <Button label="Not now" variant="text" tone="textSecondary" onPress={markAnswered} />
+        <Button label="Allow" variant="outlined" onPress={requestPermission} />
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small, padding: SPACING.small, paddingTop: 0 },
-  button: { flexGrow: 1 },
+  buttons: { padding: SPACING.small, paddingTop: 0 },
 });

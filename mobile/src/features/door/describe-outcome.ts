@@ -1,6 +1,6 @@
 import type { OpenOutcome } from './open-door';
 
-export interface OutcomeDescription {
+interface OutcomeDescription {
   message: string;
   detail?: string;
   /** True when another tap may well succeed. */

@@ -23,10 +23,10 @@ export type OpenOutcome =
   | 'unknown';
 
 /** Outlasts the window in which the server accepts the request plus the one in which the unit may answer. */
-export const OPEN_HTTP_TIMEOUT_MS = OPEN_REQUEST_WINDOW_MS + OPEN_TIMEOUT_MS + 2 * SECOND_MS;
-export const MIN_LOOKUP_DURATION_MS = 5 * SECOND_MS;
-export const LOOKUP_TIMEOUT_MS = 4 * SECOND_MS;
-export const LOOKUP_INTERVAL_MS = 500;
+const OPEN_HTTP_TIMEOUT_MS = OPEN_REQUEST_WINDOW_MS + OPEN_TIMEOUT_MS + 2 * SECOND_MS;
+const MIN_LOOKUP_DURATION_MS = 5 * SECOND_MS;
+const LOOKUP_TIMEOUT_MS = 4 * SECOND_MS;
+const LOOKUP_INTERVAL_MS = 500;
 /** Allows for a request that was accepted just before `notAfter` and has not committed yet. */
 const COMMIT_MARGIN_MS = SECOND_MS;
 

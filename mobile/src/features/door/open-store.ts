@@ -1,9 +1,8 @@
 import { OPEN_RATE_LIMIT_MS, type OwnMembership } from '@foyerkey/protocol';
-import { noop } from '@tanstack/react-query';
-import * as Haptics from 'expo-haptics';
 import { create } from 'zustand';
 import { getSession, onSessionEnd } from '../../api/session-store';
 import { dismissToast, showToast } from '../../components/toast-store';
+import { playHaptic } from '../../haptics';
 import { isUnitSelected } from '../units/unit-store';
 import { describeOutcome } from './describe-outcome';
 import { type OpenOutcome, openDoor } from './open-door';
@@ -35,7 +34,7 @@ function reportOutcome(unit: Unit, outcome: OpenOutcome): void {
   const onRetry = canRetry && isUnitSelected(unit.id) ? () => void requestOpen(unit) : undefined;
   showToast({ ...text, tone: isOpened ? 'success' : 'error', onRetry });
   showResultPhase(unit.id, outcome);
-  Haptics.notificationAsync(Haptics.NotificationFeedbackType[isOpened ? 'Success' : 'Error']).catch(noop);
+  playHaptic(isOpened ? 'Success' : 'Error');
 }
 
 /** Handles a tap on Open door or on its toast's Retry. */
@@ -44,7 +43,7 @@ export async function requestOpen(unit: Unit): Promise<void> {
   const session = getSession();
   useOpenStore.setState({ [unit.id]: { phase: 'sending' } });
   dismissToast();
-  Haptics.selectionAsync().catch(noop);
+  playHaptic('Selection');
   let outcome: OpenOutcome = 'unknown';
   try {
     outcome = await openDoor(unit.id);

@@ -13,7 +13,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { Tone } from '../../theme';
 
-export interface EventDescription {
+interface EventDescription {
   icon: LucideIcon;
   tone: Tone;
   /** The kind of event. */

@@ -1,7 +1,7 @@
 import type { DoorEvent } from '@foyerkey/protocol';
 import { formatDay } from '../../format';
 
-export interface DaySection {
+interface DaySection {
   /** The day's name, which is unique within a list. */
   key: string;
   data: DoorEvent[];

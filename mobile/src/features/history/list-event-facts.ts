@@ -1,7 +1,7 @@
 import type { DoorEvent } from '@foyerkey/protocol';
 import { formatDay, formatDayAndTime, formatTime } from '../../format';
 
-export interface EventFact {
+interface EventFact {
   name: string;
   value: string;
 }

@@ -5,7 +5,7 @@ import { getListPollIntervalMs } from '../../api/list-polling';
 import { queryClient } from '../../api/query-client';
 import { getUnitQueryKey } from '../../api/query-keys';
 
-export type TagList = RouteResponse<Routes['listTags']>;
+type TagList = RouteResponse<Routes['listTags']>;
 
 export function useTagList(unitId: string, enabled: boolean): UseQueryResult<TagList> {
   return useQuery({

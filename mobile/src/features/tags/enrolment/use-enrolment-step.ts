@@ -1,9 +1,9 @@
 import { isCommandActive, routes, SECOND_MS } from '@foyerkey/protocol';
-import { noop, useQuery } from '@tanstack/react-query';
-import * as Haptics from 'expo-haptics';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { isRefusal } from '../../../api/api-error';
 import { callRoute } from '../../../api/client';
+import { playHaptic } from '../../../haptics';
 import { type EnrolmentStep, getEnrolmentStep, parseFailure } from './enrolment-step';
 import { type Enrolment, getCommandQueryKey, useEnrolmentStore } from './enrolment-store';
 
@@ -28,10 +28,8 @@ export function useEnrolmentStep(enrolment: Enrolment): EnrolmentStep {
 
   // The admin is looking at the reader, not at the phone.
   useEffect(() => {
-    if (step.name !== 'labelling' && step.name !== 'failed') return;
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType[step.name === 'failed' ? 'Error' : 'Success']).catch(
-      noop,
-    );
+    if (step.name === 'labelling') playHaptic('Success');
+    if (step.name === 'failed') playHaptic('Error');
   }, [step.name]);
 
   return step;
