@@ -11,7 +11,15 @@ const MAX_TEXT_SCALES = {
   byFontSize: { '34px': 1.4, '26px': 1.4, '20px': 1.6 } as Record<string, number>,
 };
 
-export async function expectNoAxeViolations(page: Page): Promise<void> {
+export type ColorScheme = keyof typeof BACKGROUNDS;
+
+/** Resolves once the app has rendered in `colorScheme`. */
+export async function setColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator(`[style*="background-color: ${BACKGROUNDS[colorScheme]}"]`).first()).toBeAttached();
+}
+
+async function expectNoAxeViolations(page: Page): Promise<void> {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -51,7 +59,7 @@ function listOverflowingTexts(page: Page): Promise<string[]> {
 }
 
 /** A sheet is moved by script after each change of size, which a screenshot cannot fast-forward. */
-function waitForStableLayout(page: Page): Promise<void> {
+export function waitForStableLayout(page: Page): Promise<void> {
   return page.evaluate(async () => {
     const readPositions = (): string =>
       [...document.querySelectorAll('[role="heading"]')].map((heading) => heading.getBoundingClientRect().top).join();
@@ -80,8 +88,7 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
   }
 
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expect(page.locator(`[style*="background-color: ${BACKGROUNDS[colorScheme]}"]`).first()).toBeAttached();
+    await setColorScheme(page, colorScheme);
     await checkVariant(colorScheme);
     await expectNoAxeViolations(page);
   }
