@@ -14,8 +14,8 @@ interface HasherOptions {
 }
 
 const DEFAULT_OPTIONS: HasherOptions = {
-  // Half of the cores stay free for opens.
-  threadCount: Math.min(4, Math.ceil(availableParallelism() / 2)),
+  // A larger share of the cores raises the tail latency of opens.
+  threadCount: Math.min(4, Math.ceil(availableParallelism() / 4)),
   capacity: 400,
 };
 
